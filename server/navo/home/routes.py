@@ -1,0 +1,23 @@
+from navo.accounts.authentication import create_user_blueprint, get_current_account
+from navo.database import JsonObject
+from navo.home.schemas import HomeQuerySchema, HomeSchema
+from navo.ledger.service import get_wallet
+from navo.lines.service import get_line, get_primary_line
+from navo.lines.snapshots import load_line_state
+
+blueprint = create_user_blueprint("home")
+
+
+@blueprint.get("/home")
+@blueprint.arguments(HomeQuerySchema, location="query", as_kwargs=True)
+@blueprint.response(200, HomeSchema)
+def get_home(msisdn: str | None = None) -> JsonObject:
+    """Return everything that Home shows."""
+    account = get_current_account()
+    line = get_line(account.id, msisdn) if msisdn else get_primary_line(account.id)
+    state = load_line_state(line)
+    return {
+        "line": state,
+        "packages": state.subscriber.packages,
+        "wallet": get_wallet(account.id),
+    }

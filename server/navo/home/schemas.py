@@ -1,0 +1,15 @@
+from marshmallow import fields
+
+from navo.ledger.schemas import WalletSchema
+from navo.lines.schemas import LineSchema, PackageSchema
+from navo.schemas import ApiSchema, MsisdnField
+
+
+class HomeQuerySchema(ApiSchema):
+    msisdn = MsisdnField(metadata={"description": "Defaults to the primary line."})
+
+
+class HomeSchema(ApiSchema):
+    line = fields.Nested(LineSchema, required=True)
+    packages = fields.List(fields.Nested(PackageSchema), required=True)
+    wallet = fields.Nested(WalletSchema, required=True)

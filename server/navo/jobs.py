@@ -1,0 +1,48 @@
+"""The Celery application. Due times live in PostgreSQL, so a lost message loses no work."""
+
+from datetime import timedelta
+from typing import Any
+
+from celery import Celery, Task
+from flask import Flask, has_app_context
+
+from navo.redis_client import REDIS_OPTIONS
+from navo.settings import Settings
+
+
+class AppContextTask(Task):  # type: ignore[type-arg]  # Task is generic only in its stubs
+    def __call__(self, *args: Any, **kwargs: Any) -> Any:
+        if has_app_context():
+            return self.run(*args, **kwargs)
+        with self.app.conf.flask_app.app_context():
+            return self.run(*args, **kwargs)
+
+
+celery = Celery("navo", task_cls=AppContextTask)
+
+
+def schedule_task(task: "Task[[], None]", interval: timedelta) -> None:
+    """Run `task` every `interval`. A run that waits longer than `interval` is discarded."""
+    celery.conf.beat_schedule[task.name] = {
+        "task": task.name,
+        "schedule": interval,
+        "options": {"expires": interval.total_seconds()},
+    }
+
+
+def configure_celery(app: Flask, settings: Settings) -> None:
+    celery.conf.update(
+        flask_app=app,
+        broker_url=settings.redis_url,
+        broker_transport_options={
+            "global_keyprefix": f"{settings.redis_namespace}:",
+            "socket_connect_timeout": REDIS_OPTIONS["socket_connect_timeout"],
+            # The worker blocks on BRPOP for 1 s, so this timeout must be longer.
+            "socket_timeout": 3,
+        },
+        broker_connection_max_retries=None,
+        task_ignore_result=True,
+        task_publish_retry=False,
+        worker_enable_remote_control=False,
+        worker_hijack_root_logger=False,
+    )

@@ -1,0 +1,40 @@
+"""Who holds a number. Billing decides, because a number can pass to a new subscriber."""
+
+from flask_babel import gettext
+from sqlalchemy import delete, select
+
+from navo.accounts.models import Session
+from navo.accounts.sessions import revoke_sessions
+from navo.database import db, release_connection
+from navo.errors import ApiError
+from navo.gateways import billing
+from navo.lines.models import Line
+
+
+def fetch_holder(msisdn: str) -> billing.Subscriber | None:
+    """Ask billing who holds `msisdn`, and detach the lines of its previous holders."""
+    release_connection()
+    subscriber = billing.fetch_subscriber(msisdn)
+    outdated_lines = select(Line).where(Line.msisdn == msisdn)
+    if subscriber:
+        outdated_lines = outdated_lines.where(Line.subscriber_id != subscriber.id)
+    for line in db.session.scalars(outdated_lines).all():
+        detach_line(line)
+    return subscriber
+
+
+def require_holder(msisdn: str) -> billing.Subscriber:
+    subscriber = fetch_holder(msisdn)
+    if subscriber is None:
+        raise ApiError(422, "not_subscriber", gettext("This number isn't on our network."))
+    return subscriber
+
+
+def detach_line(line: Line) -> None:
+    """Remove the line and commit. An account that loses its primary line keeps only its money."""
+    if line.is_primary:
+        db.session.execute(delete(Line).where(Line.account_id == line.account_id))
+        revoke_sessions(Session.account_id == line.account_id)
+    else:
+        db.session.execute(delete(Line).where(Line.id == line.id))
+        db.session.commit()

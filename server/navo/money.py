@@ -1,0 +1,25 @@
+"""Arithmetic and formatting of amounts in the market's currency."""
+
+from decimal import ROUND_DOWN, ROUND_HALF_UP, Decimal
+
+from babel.numbers import format_decimal
+
+from navo.localization import get_language
+from navo.market import CURRENCY
+
+ZERO = Decimal("0.00")
+MINOR_UNIT = Decimal("0.01")
+DEFAULT_MIN_AMOUNT = Decimal("1.00")
+DEFAULT_MAX_AMOUNT = Decimal("10000.00")
+
+
+def calculate_fee(amount: Decimal, fixed_fee: Decimal, fee_percent: Decimal) -> Decimal:
+    return (fixed_fee + amount * fee_percent / 100).quantize(MINOR_UNIT, ROUND_HALF_UP)
+
+
+def calculate_cashback(amount: Decimal, cashback_percent: Decimal) -> Decimal:
+    return (amount * cashback_percent / 100).quantize(MINOR_UNIT, ROUND_DOWN)
+
+
+def format_money(amount: Decimal) -> str:
+    return f"{format_decimal(amount, '#,##0.00', locale=get_language())} {CURRENCY}"

@@ -1,0 +1,125 @@
+"""The state machine of a pending transaction.
+
+    debit_source ──▶ credit_destination ──▶ success
+         │ refused          │ refused
+         ▼                  ▼
+       failed ◀────── refund_source
+
+A step is safe to repeat and to run twice at once: its gateway call has a fixed reference, and
+only the first `UPDATE … WHERE step = :expected` posts ledger entries.
+"""
+
+import time
+from dataclasses import dataclass
+
+from sqlalchemy import update
+
+from navo.database import db, release_connection
+from navo.gateways.client import GatewayRefusedError, GatewayUnavailableError
+from navo.ledger.service import Posting, get_wallet, post_entries
+from navo.payments import postings
+from navo.payments.contracts import GatewayCall
+from navo.payments.destinations import DESTINATION_TYPES
+from navo.payments.events import add_result_notification, emit_transaction_update
+from navo.payments.models import Step, Transaction, TransactionStatus
+from navo.payments.sources import SOURCE_TYPES
+
+MAX_WAIT_SECONDS = 5
+
+
+@dataclass(frozen=True)
+class Transition:
+    status: TransactionStatus
+    next_step: Step | None
+    postings: list[Posting]
+    failure_code: str | None = None
+
+
+def run_steps(transaction: Transaction, *, should_notify: bool = False) -> None:
+    """Advance until the transaction settles, an outcome is unknown, or the wait is over."""
+    deadline = time.monotonic() + MAX_WAIT_SECONDS
+    while transaction.step:
+        gateway_call = get_gateway_call(transaction)
+        refusal_reason = None
+        if gateway_call:
+            if time.monotonic() >= deadline:
+                return
+            release_connection()
+            try:
+                gateway_call(transaction, f"{transaction.id}:{transaction.step}")
+            except GatewayRefusedError as error:
+                refusal_reason = error.reason
+            except GatewayUnavailableError:
+                return
+        if not complete_step(transaction, refusal_reason, should_notify=should_notify):
+            return
+
+
+def get_gateway_call(transaction: Transaction) -> GatewayCall | None:
+    if transaction.step == Step.CREDIT_DESTINATION:
+        return DESTINATION_TYPES[transaction.destination["type"]].credit
+    gateway = SOURCE_TYPES[transaction.source["type"]].gateway
+    if gateway is None:
+        return None
+    return gateway.debit if transaction.step == Step.DEBIT_SOURCE else gateway.refund
+
+
+def select_transition(transaction: Transaction, refusal_reason: str | None) -> Transition:
+    pending, failed = TransactionStatus.PENDING, TransactionStatus.FAILED
+    match transaction.step, refusal_reason:
+        case Step.DEBIT_SOURCE, None:
+            entries = postings.build_debit_postings(transaction)
+            return Transition(pending, Step.CREDIT_DESTINATION, entries)
+        case Step.DEBIT_SOURCE, _:
+            return Transition(failed, None, [], refusal_reason)
+        case Step.CREDIT_DESTINATION, None:
+            entries = postings.build_credit_postings(transaction)
+            return Transition(TransactionStatus.SUCCESS, None, entries)
+        case Step.CREDIT_DESTINATION, _:
+            return Transition(pending, Step.REFUND_SOURCE, [], refusal_reason)
+        case Step.REFUND_SOURCE, None:
+            entries = postings.build_refund_postings(transaction)
+            return Transition(failed, None, entries, transaction.failure_code)
+        case _:
+            entries = postings.build_wallet_refund_postings(transaction)
+            return Transition(failed, None, entries, "refunded_to_wallet")
+
+
+def complete_step(
+    transaction: Transaction, refusal_reason: str | None, *, should_notify: bool
+) -> bool:
+    """Commit the outcome of the current step. Return False if another process did it first."""
+    transition = select_transition(transaction, refusal_reason)
+    changed_transaction = db.session.scalar(
+        update(Transaction)
+        .where(Transaction.id == transaction.id, Transaction.step == transaction.step)
+        .values(
+            status=transition.status,
+            step=transition.next_step,
+            failure_code=transition.failure_code,
+            next_attempt_at=transaction.next_attempt_at if transition.next_step else None,
+        )
+        .returning(Transaction)
+        .execution_options(populate_existing=True, synchronize_session=False)
+    )
+    if changed_transaction is None:
+        db.session.refresh(transaction)
+        db.session.commit()
+        return False
+    if transition.postings:
+        post_entries(transaction.id, transition.postings)
+    if transition.next_step is None:
+        record_settlement(transaction, should_notify=should_notify)
+    db.session.commit()
+    if transition.next_step is None:
+        emit_transaction_update(transaction)
+    return True
+
+
+def record_settlement(transaction: Transaction, *, should_notify: bool) -> None:
+    transaction.wallet_balance_after = get_wallet(transaction.account_id).balance
+    record_success = DESTINATION_TYPES[transaction.destination["type"]].record_success
+    if record_success and transaction.status == TransactionStatus.SUCCESS:
+        record_success(transaction)
+    if should_notify:
+        add_result_notification(transaction)

@@ -1,0 +1,43 @@
+"""Settings, read from environment variables of the same name in upper case."""
+
+from flask import current_app
+from pydantic import Field, ValidationError
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+MIN_SECRET_LENGTH = 32
+
+
+class Settings(BaseSettings):
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+    database_url: str
+    database_pool_size: int = 10
+    redis_url: str
+    redis_namespace: str = "navo"
+    secret_key: str = Field(min_length=MIN_SECRET_LENGTH)
+    operator_secret: str = Field(min_length=MIN_SECRET_LENGTH)
+    trusted_proxy_count: int = 0
+
+    gateway_timeout_seconds: float = 5
+    sms_url: str
+    sms_username: str
+    sms_password: str
+    sms_sender: str = "Navo"
+    billing_url: str
+    billing_token: str
+    billers_url: str
+    billers_token: str
+
+
+def load_settings() -> Settings:
+    """Read the environment, or exit with one line per missing or invalid variable."""
+    try:
+        return Settings()
+    except ValidationError as error:
+        lines = [f"{str(issue['loc'][0]).upper()}: {issue['msg']}" for issue in error.errors()]
+        raise SystemExit("Invalid environment variables:\n" + "\n".join(lines)) from None
+
+
+def get_settings() -> Settings:
+    settings: Settings = current_app.extensions["settings"]
+    return settings
