@@ -1,0 +1,1 @@
+export { ProviderPaymentScreen as default } from "@/features/providers/ProviderPaymentScreen";

@@ -1,0 +1,1 @@
+export { ProviderListScreen as default } from "@/features/providers/ProviderListScreen";

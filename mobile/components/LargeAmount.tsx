@@ -1,0 +1,33 @@
+import type { ReactElement } from "react";
+
+import { CURRENCY } from "@/constants/market";
+
+import { Text } from "./Text";
+
+interface LargeAmountProps {
+  /** Already formatted. */
+  text: string;
+  isOnHeader?: boolean;
+}
+
+export function LargeAmount({ text, isOnHeader }: LargeAmountProps): ReactElement {
+  return (
+    <Text
+      variant="display"
+      color={isOnHeader ? "headerText" : "text"}
+      numberOfLines={1}
+      adjustsFontSizeToFit
+    >
+      {text}
+      <Text
+        variant="title"
+        weight="semibold"
+        color={isOnHeader ? "headerMuted" : "muted"}
+        maxFontSizeMultiplier={1.3}
+        style={{ letterSpacing: 0 }}
+      >
+        {`  ${CURRENCY}`}
+      </Text>
+    </Text>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from "react";
+import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+
+import { type ColorName, FONT_FAMILIES, TEXT_VARIANTS } from "@/constants/theme";
+import { useColors } from "@/hooks/useColors";
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof TEXT_VARIANTS;
+  weight?: keyof typeof FONT_FAMILIES;
+  color?: ColorName;
+  align?: "center" | "right";
+  /** Digits of equal width, for amounts in lists and for timers. */
+  isTabular?: boolean;
+}
+
+export function Text(props: TextProps): ReactElement {
+  const { variant = "body", weight, color = "text", align, isTabular, style, ...rest } = props;
+  const colors = useColors();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={variant === "display" ? 1.3 : 2}
+      style={[
+        TEXT_VARIANTS[variant],
+        { color: colors[color], textAlign: align },
+        weight && { fontFamily: FONT_FAMILIES[weight] },
+        isTabular && { fontVariant: ["tabular-nums"] },
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,13 @@
+import { z } from "zod";
+
+const appSettingsSchema = z.object({
+  apiUrl: z.string().min(1),
+  termsUrl: z.string().min(1),
+  privacyUrl: z.string().min(1),
+});
+
+export type AppSettings = z.infer<typeof appSettingsSchema>;
+
+export function parseAppSettings(values: Partial<AppSettings>): AppSettings {
+  return appSettingsSchema.parse(values);
+}

@@ -1,0 +1,13 @@
+/** What react-native-web lacks or draws differently from a phone. */
+import { TextInput } from "react-native";
+
+// BottomSheetTextInput calls this when it loses focus.
+Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+
+const style = document.createElement("style");
+style.textContent = `
+  input, textarea { outline: none; min-width: 0; }
+  * { scrollbar-width: none; -webkit-font-smoothing: antialiased; }
+  #root { position: relative; max-width: 430px; margin: 0 auto; overflow: hidden; }
+`;
+document.head.append(style);

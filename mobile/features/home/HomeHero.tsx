@@ -1,0 +1,130 @@
+import { type Href, router } from "expo-router";
+import Eye from "lucide-react-native/icons/eye";
+import EyeOff from "lucide-react-native/icons/eye-off";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import type { Home, Line } from "@/api/generated/endpoints.schemas";
+import { Avatar } from "@/components/Avatar";
+import { Hero } from "@/components/Header";
+import { IconButton } from "@/components/IconButton";
+import { LargeAmount } from "@/components/LargeAmount";
+import { Skeleton } from "@/components/Skeleton";
+import { Column, Row } from "@/components/Stack";
+import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
+import { RADII } from "@/constants/theme";
+import { storedAreBalancesHidden } from "@/context/preferences";
+import { getLineName } from "@/features/lines/lineNames";
+import { useBalanceMask } from "@/hooks/useBalanceMask";
+import { useColors } from "@/hooks/useColors";
+import { useStoredValue } from "@/hooks/useStoredValue";
+import { formatNumber } from "@/utils/amounts";
+import { formatShortDate } from "@/utils/dates";
+import { formatMsisdn } from "@/utils/phoneNumbers";
+
+function LineIdentity({ line }: { line: Line | undefined }): ReactElement {
+  if (!line) {
+    return (
+      <Row grow gap={12}>
+        <Skeleton width={42} height={42} radius={21} isOnHeader />
+        <Skeleton width="60%" height={30} isOnHeader />
+      </Row>
+    );
+  }
+  return (
+    <Row grow gap={12}>
+      <Avatar name={getLineName(line)} isPrimary={line.isPrimary} />
+      <Column grow>
+        <Text weight="semibold" color="headerText">
+          {getLineName(line)}
+        </Text>
+        <Text variant="caption" color="headerMuted">
+          {formatMsisdn(line.msisdn)} · {line.tariffName}
+        </Text>
+      </Column>
+    </Row>
+  );
+}
+
+interface BalanceTileProps {
+  label: string;
+  value: string | number | undefined;
+  href: Href;
+}
+
+function BalanceTile({ label, value, href }: BalanceTileProps): ReactElement {
+  const maskBalance = useBalanceMask();
+  const text = value === undefined ? "" : maskBalance(formatNumber(value));
+  return (
+    <Touchable
+      label={`${label} ${text}`}
+      onPress={() => router.navigate(href)}
+      style={[styles.tile, { backgroundColor: useColors().headerFill }]}
+    >
+      <Text variant="small" color="headerMuted" maxFontSizeMultiplier={1.4}>
+        {label}
+      </Text>
+      {text ? (
+        <Text weight="bold" color="headerText" numberOfLines={1} adjustsFontSizeToFit>
+          {text}
+        </Text>
+      ) : (
+        <Skeleton width="70%" height={20} isOnHeader />
+      )}
+    </Touchable>
+  );
+}
+
+export function HomeHero({ home }: { home: Home | undefined }): ReactElement {
+  const { t } = useTranslation();
+  const maskBalance = useBalanceMask();
+  const areBalancesHidden = useStoredValue(storedAreBalancesHidden);
+  const nextFee = home?.line.nextFee;
+  return (
+    <Hero>
+      <Row gap={8}>
+        <LineIdentity line={home?.line} />
+        <IconButton
+          icon={areBalancesHidden ? EyeOff : Eye}
+          label={t(areBalancesHidden ? "home.showBalances" : "home.hideBalances")}
+          onPress={() => void storedAreBalancesHidden.set(!areBalancesHidden)}
+        />
+      </Row>
+      <Row gap={8} align="flex-end" justify="space-between" style={styles.phoneBalance}>
+        <Column accessible>
+          <Text variant="caption" color="headerMuted">
+            {t("common.phoneBalance")}
+          </Text>
+          {home ? (
+            <LargeAmount isOnHeader text={maskBalance(formatNumber(home.line.phoneBalance))} />
+          ) : (
+            <Skeleton width={150} height={44} isOnHeader />
+          )}
+        </Column>
+        {nextFee && (
+          <Text variant="small" color="headerMuted" align="right" style={styles.nextFee}>
+            {t("home.nextFee", { amount: formatNumber(nextFee.amount) })}
+            {"\n"}
+            {t("home.nextFeeDate", { date: formatShortDate(nextFee.dueOn) })}
+          </Text>
+        )}
+      </Row>
+      <Row gap={8} align="stretch">
+        <BalanceTile label={t("common.wallet")} value={home?.wallet.balance} href="/wallet" />
+        <BalanceTile
+          label={t("common.cashback")}
+          value={home?.wallet.cashbackBalance}
+          href="/wallet"
+        />
+      </Row>
+    </Hero>
+  );
+}
+
+const styles = StyleSheet.create({
+  phoneBalance: { marginVertical: 4, flexWrap: "wrap" },
+  nextFee: { paddingBottom: 4 },
+  tile: { flex: 1, gap: 1, paddingHorizontal: 12, paddingVertical: 10, borderRadius: RADII.tile },
+});

@@ -1,0 +1,30 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { CachedDataNotice, ConnectionBanner } from "@/components/ConnectionBanner";
+import { QueryView } from "@/components/QueryView";
+import { ScrollScreen } from "@/components/Screen";
+import { SectionHeader } from "@/components/SectionHeader";
+import { StaleLineNotice } from "@/features/lines/StaleLineNotice";
+import { useHome } from "@/features/lines/useHome";
+
+import { HomeHero } from "./HomeHero";
+import { PackageGauges, PackageGaugesSkeleton } from "./PackageGauges";
+import { QuickActions } from "./QuickActions";
+
+export function HomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const home = useHome();
+  return (
+    <ScrollScreen hero={<HomeHero home={home.data} />} onRefresh={home.refetch}>
+      <ConnectionBanner />
+      <CachedDataNotice query={home} />
+      <StaleLineNotice snapshot={home.data?.line} />
+      <QuickActions msisdn={home.data?.line.msisdn} />
+      <SectionHeader title={t("home.packages")} />
+      <QueryView query={home} skeleton={<PackageGaugesSkeleton />}>
+        {({ packages }) => <PackageGauges packages={packages} />}
+      </QueryView>
+    </ScrollScreen>
+  );
+}

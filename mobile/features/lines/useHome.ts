@@ -1,0 +1,26 @@
+import type { UseQueryResult } from "@tanstack/react-query";
+import { z } from "zod";
+
+import { useGetHome } from "@/api/generated/endpoints";
+import type { Home } from "@/api/generated/endpoints.schemas";
+import { useStoredValue } from "@/hooks/useStoredValue";
+import { defineStoredValue } from "@/utils/storage";
+
+/** The linked line that the user switched to; null is the primary line. */
+export const storedActiveMsisdn = defineStoredValue({
+  scope: "account",
+  name: "activeMsisdn",
+  schema: z.string().nullable(),
+  defaultValue: null,
+});
+
+/** The active line with its packages, and the account's wallet. */
+export function useHome(): UseQueryResult<Home> {
+  const msisdn = useStoredValue(storedActiveMsisdn);
+  return useGetHome<Home>(msisdn ? { msisdn } : undefined);
+}
+
+/** The same for the primary line, whichever line is active. */
+export function usePrimaryHome(): UseQueryResult<Home> {
+  return useGetHome<Home>();
+}

@@ -1,0 +1,28 @@
+import { createQuote } from "@/api/generated/endpoints";
+import type { Destination, Quote, Source } from "@/api/generated/endpoints.schemas";
+import { type FormQuery, useFormQuery } from "@/hooks/useFormQuery";
+import { isPositiveAmount, parseAmount } from "@/utils/amounts";
+
+export interface QuoteQuery extends FormQuery<Quote> {
+  isShortOfFunds: boolean;
+  /** The server refused the amount, so the amount field shows the error. */
+  hasAmountError: boolean;
+}
+
+export const QUOTE_QUERY_NAME = "quote";
+
+/** The server's price for a form's current input. The fee is never computed on the device. */
+export function useQuote(
+  source: Source | null,
+  destination: Destination | null,
+  amountText = "",
+): QuoteQuery {
+  const { amount } = parseAmount(amountText);
+  const request = source && destination && amount ? { source, destination, amount } : null;
+  const query = useFormQuery(QUOTE_QUERY_NAME, request, createQuote);
+  return {
+    ...query,
+    isShortOfFunds: isPositiveAmount(query.data?.shortfall),
+    hasAmountError: query.error?.code.startsWith("amount_") ?? false,
+  };
+}

@@ -1,0 +1,70 @@
+import { router } from "expo-router";
+import ArrowDownUp from "lucide-react-native/icons/arrow-down-up";
+import Plus from "lucide-react-native/icons/plus";
+import Search from "lucide-react-native/icons/search";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ActionRow, ActionTile } from "@/components/ActionTile";
+import { Hero, TitleBar } from "@/components/Header";
+import { IconButton } from "@/components/IconButton";
+import { LargeAmount } from "@/components/LargeAmount";
+import { Skeleton } from "@/components/Skeleton";
+import { Column } from "@/components/Stack";
+import { Text } from "@/components/Text";
+import { useHome } from "@/features/lines/useHome";
+import { useBalanceMask } from "@/hooks/useBalanceMask";
+import { useIsOnline } from "@/hooks/useIsOnline";
+import { formatMoney, formatNumber } from "@/utils/amounts";
+import { formatLastUpdated } from "@/utils/dates";
+
+function WalletBalance(): ReactElement {
+  const { t } = useTranslation();
+  const home = useHome();
+  const maskBalance = useBalanceMask();
+  const isCached = !useIsOnline() || home.isRefetchError;
+  if (!home.data) return <Skeleton width={200} height={68} isOnHeader />;
+  const { balance, cashbackBalance } = home.data.wallet;
+  return (
+    <Column gap={6}>
+      <LargeAmount isOnHeader text={maskBalance(formatNumber(balance))} />
+      <Text variant="caption" color="headerMuted">
+        {isCached
+          ? formatLastUpdated(home.dataUpdatedAt)
+          : `${t("common.cashback")} ${maskBalance(formatMoney(cashbackBalance))}`}
+      </Text>
+    </Column>
+  );
+}
+
+export function WalletHero(): ReactElement {
+  const { t } = useTranslation();
+  const tileProps = { tone: "header", isDisabled: !useIsOnline() } as const;
+  const searchButton = (
+    <IconButton
+      icon={Search}
+      label={t("wallet.search")}
+      onPress={() => router.push("/providers")}
+    />
+  );
+  return (
+    <Hero>
+      <TitleBar isRoot title={t("common.wallet")} actions={searchButton} />
+      <WalletBalance />
+      <ActionRow>
+        <ActionTile
+          {...tileProps}
+          icon={Plus}
+          label={t("wallet.addMoney")}
+          onPress={() => router.push("/move")}
+        />
+        <ActionTile
+          {...tileProps}
+          icon={ArrowDownUp}
+          label={t("wallet.move")}
+          onPress={() => router.push("/move")}
+        />
+      </ActionRow>
+    </Hero>
+  );
+}

@@ -1,0 +1,13 @@
+import { useEffect, useState } from "react";
+
+const DEBOUNCE_MS = 350;
+
+/** `value` must be a primitive, or keep its identity between renders. */
+export function useDebouncedValue<Value>(value: Value): Value {
+  const [debouncedValue, setDebouncedValue] = useState(value);
+  useEffect(() => {
+    const timer = setTimeout(() => setDebouncedValue(value), DEBOUNCE_MS);
+    return () => clearTimeout(timer);
+  }, [value]);
+  return debouncedValue;
+}
