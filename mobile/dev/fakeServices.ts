@@ -1,9 +1,21 @@
 import type { Services } from "@/services/types";
 
+import { fakeCallAudioService } from "./fakes/callAudio";
+import { fakeContactsService } from "./fakes/contacts";
+import { fakeDatePickerService } from "./fakes/datePicker";
 import { fakeDocumentService } from "./fakes/documents";
+import { fakePushService } from "./fakes/push";
+import { fakeTextRecognitionService } from "./fakes/textRecognition";
 import { fakeTokenStorage } from "./fakes/tokenStorage";
+import { fakeWebRtcService } from "./fakes/webRtc";
 
 export const fakeServices: Services = {
+  callAudio: fakeCallAudioService,
+  contacts: fakeContactsService,
+  datePicker: fakeDatePickerService,
   documents: fakeDocumentService,
+  push: fakePushService,
+  textRecognition: fakeTextRecognitionService,
   tokenStorage: fakeTokenStorage,
+  webRtc: fakeWebRtcService,
 };

@@ -1,8 +1,20 @@
+import { deviceCallAudioService } from "./callAudio";
+import { deviceContactsService } from "./contacts";
+import { deviceDatePickerService } from "./datePicker";
 import { deviceDocumentService } from "./documents";
+import { devicePushService } from "./push";
+import { deviceTextRecognitionService } from "./textRecognition";
 import { deviceTokenStorage } from "./tokenStorage";
+import { deviceWebRtcService } from "./webRtc";
 import type { Services } from "./types";
 
 export const deviceServices: Services = {
+  callAudio: deviceCallAudioService,
+  contacts: deviceContactsService,
+  datePicker: deviceDatePickerService,
   documents: deviceDocumentService,
+  push: devicePushService,
+  textRecognition: deviceTextRecognitionService,
   tokenStorage: deviceTokenStorage,
+  webRtc: deviceWebRtcService,
 };

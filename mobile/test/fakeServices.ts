@@ -1,18 +1,23 @@
-import type { TokenStorage } from "@/services/tokenStorage";
 import type { Services } from "@/services/types";
 
-function createFakeTokenStorage(): TokenStorage {
-  let storedValue: string | null = null;
-  return {
-    read: async () => storedValue,
-    write: async (value) => void (storedValue = value),
-    clear: async () => void (storedValue = null),
-  };
-}
+import { createFakeCallAudioService } from "./fakes/callAudio";
+import { createFakeContactsService } from "./fakes/contacts";
+import { createFakeDatePickerService } from "./fakes/datePicker";
+import { createFakeDocumentService } from "./fakes/documents";
+import { createFakePushService } from "./fakes/push";
+import { createFakeTextRecognitionService } from "./fakes/textRecognition";
+import { createFakeTokenStorage } from "./fakes/tokenStorage";
+import { createFakeWebRtcService } from "./fakes/webRtc";
 
 export function createFakeServices() {
   return {
-    documents: { sharePdf: jest.fn() },
+    callAudio: createFakeCallAudioService(),
+    contacts: createFakeContactsService(),
+    datePicker: createFakeDatePickerService(),
+    documents: createFakeDocumentService(),
+    push: createFakePushService(),
+    textRecognition: createFakeTextRecognitionService(),
     tokenStorage: createFakeTokenStorage(),
+    webRtc: createFakeWebRtcService(),
   } satisfies Services;
 }

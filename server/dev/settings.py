@@ -37,4 +37,8 @@ def create_dev_settings(simulator_url: str) -> Settings:
         billing_token="development",
         billers_url=f"{simulator_url}/billers",
         billers_token="development",
+        cards_url=f"{simulator_url}/cards",
+        cards_token="development",
+        turn_urls=f"turn:127.0.0.1:{BASE_PORT + 3}",
+        turn_secret="development-turn-secret",
     )

@@ -27,6 +27,11 @@ class Settings(BaseSettings):
     billing_token: str
     billers_url: str
     billers_token: str
+    cards_url: str
+    cards_token: str
+
+    turn_urls: str
+    turn_secret: str
 
 
 def load_settings() -> Settings:

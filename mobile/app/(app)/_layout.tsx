@@ -1,5 +1,8 @@
 import type { ReactElement } from "react";
 
+import { PushListener } from "@/features/notifications/PushListener";
+import { ActiveLineGuard } from "@/features/lines/ActiveLineGuard";
+import { CallHost } from "@/features/calls/CallHost";
 import { PaymentRecovery } from "@/features/payment/PaymentRecovery";
 import { AppStack } from "@/features/shell/AppStack";
 import { LiveUpdates } from "@/features/shell/LiveUpdates";
@@ -12,6 +15,9 @@ export default function SignedInLayout(): ReactElement {
       <AppStack />
       <LiveUpdates />
       <PaymentRecovery />
+      <CallHost />
+      <ActiveLineGuard />
+      <PushListener />
     </>
   );
 }

@@ -3,7 +3,21 @@
 from flask import Flask, render_template
 from flask_cors import CORS
 
-from dev.simulator import billing, faults, money, providers, sms
+from dev.simulator import (
+    billing,
+    cards,
+    faults,
+    fines,
+    mail,
+    merchants,
+    money,
+    providers,
+    push,
+    refunds,
+    rewards,
+    sms,
+    usage,
+)
 
 BLUEPRINTS = [
     billing.control_blueprint,
@@ -13,6 +27,14 @@ BLUEPRINTS = [
     providers.gateway_blueprint,
     sms.gateway_blueprint,
     sms.inbox_blueprint,
+    *cards.BLUEPRINTS,
+    *fines.BLUEPRINTS,
+    *mail.BLUEPRINTS,
+    *merchants.BLUEPRINTS,
+    *push.BLUEPRINTS,
+    *refunds.BLUEPRINTS,
+    *rewards.BLUEPRINTS,
+    *usage.BLUEPRINTS,
 ]
 
 

@@ -1,42 +1,6 @@
-import type { Home, Provider, Quote, Tokens, Transaction } from "@/api/generated/endpoints.schemas";
+import type { Provider, Quote, Transaction } from "@/api/generated/endpoints.schemas";
 
-export const MSISDN = "+992901234567";
-export const TOKENS: Tokens = {
-  accountId: "account-1",
-  accessToken: "access-1",
-  refreshToken: "refresh-1",
-};
-
-export function getFutureTime(seconds: number): string {
-  return new Date(Date.now() + seconds * 1000).toISOString();
-}
-
-export function createHome({
-  balance = "100.00",
-  ...overrides
-}: Partial<Home> & { balance?: string } = {}): Home {
-  const { accountId } = TOKENS;
-  const expiresAt = "2027-01-28T18:59:00Z";
-  return {
-    line: {
-      msisdn: MSISDN,
-      accountId,
-      label: null,
-      isPrimary: true,
-      tariffName: "Smart 60",
-      phoneBalance: "48.20",
-      nextFee: { amount: "60.00", dueOn: "2027-01-28" },
-      updatedAt: getFutureTime(0),
-      isStale: false,
-    },
-    packages: [
-      { id: "data", type: "data", unit: "MB", total: 20480, remaining: 12480, expiresAt },
-      { id: "voice", type: "voice", unit: "min", total: 500, remaining: 412, expiresAt },
-    ],
-    wallet: { id: accountId, accountId, balance, cashbackBalance: "18.75", currency: "TJS" },
-    ...overrides,
-  };
-}
+import { getFutureTime, TOKENS } from "./session";
 
 export const ELECTRICITY: Provider = {
   id: "electricity",

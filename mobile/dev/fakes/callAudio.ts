@@ -1,0 +1,3 @@
+import type { CallAudioService } from "@/services/callAudio";
+
+export const fakeCallAudioService: CallAudioService = {};

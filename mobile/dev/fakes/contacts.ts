@@ -1,0 +1,3 @@
+import type { ContactsService } from "@/services/contacts";
+
+export const fakeContactsService: ContactsService = {};

@@ -1,0 +1,3 @@
+import type { DatePickerService } from "@/services/datePicker";
+
+export const fakeDatePickerService: DatePickerService = {};

@@ -1,0 +1,3 @@
+import type { TextRecognitionService } from "@/services/textRecognition";
+
+export const fakeTextRecognitionService: TextRecognitionService = {};

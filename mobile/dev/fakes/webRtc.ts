@@ -1,0 +1,3 @@
+import type { WebRtcService } from "@/services/webRtc";
+
+export const fakeWebRtcService: WebRtcService = {};

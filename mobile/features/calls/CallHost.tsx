@@ -1,0 +1,3 @@
+export function CallHost(): null {
+  return null;
+}

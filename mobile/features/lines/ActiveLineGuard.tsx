@@ -1,0 +1,3 @@
+export function ActiveLineGuard(): null {
+  return null;
+}

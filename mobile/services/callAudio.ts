@@ -1,0 +1,3 @@
+export type CallAudioService = object;
+
+export const deviceCallAudioService: CallAudioService = {};

@@ -1,0 +1,3 @@
+export type ContactsService = object;
+
+export const deviceContactsService: ContactsService = {};

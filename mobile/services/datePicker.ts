@@ -1,0 +1,3 @@
+export type DatePickerService = object;
+
+export const deviceDatePickerService: DatePickerService = {};

@@ -1,0 +1,3 @@
+export type TextRecognitionService = object;
+
+export const deviceTextRecognitionService: TextRecognitionService = {};

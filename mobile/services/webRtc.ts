@@ -1,0 +1,3 @@
+export type WebRtcService = object;
+
+export const deviceWebRtcService: WebRtcService = {};

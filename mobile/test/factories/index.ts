@@ -1,0 +1,3 @@
+export * from "./home";
+export * from "./payments";
+export * from "./session";

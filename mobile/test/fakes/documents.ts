@@ -1,0 +1,3 @@
+export function createFakeDocumentService() {
+  return { sharePdf: jest.fn() };
+}

@@ -1,0 +1,8 @@
+"""Add points, profile details and notification delivery"""
+
+revision = "0002"
+down_revision = "0001"
+
+
+def upgrade() -> None:
+    pass

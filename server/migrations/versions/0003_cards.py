@@ -1,0 +1,8 @@
+"""Add cards, vehicles and the wallet PIN"""
+
+revision = "0003"
+down_revision = "0002"
+
+
+def upgrade() -> None:
+    pass

@@ -1,0 +1,8 @@
+"""Add calls and contact matching"""
+
+revision = "0006"
+down_revision = "0005"
+
+
+def upgrade() -> None:
+    pass

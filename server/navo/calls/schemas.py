@@ -1,0 +1,3 @@
+from marshmallow import Schema
+
+SOCKET_SCHEMAS: list[type[Schema]] = []

@@ -1,0 +1,3 @@
+from navo.accounts.authentication import create_user_blueprint
+
+blueprint = create_user_blueprint("points")
