@@ -8,6 +8,8 @@ const style = document.createElement("style");
 style.textContent = `
   input, textarea { outline: none; min-width: 0; }
   * { scrollbar-width: none; -webkit-font-smoothing: antialiased; }
+  /* The element by which react-native-safe-area-context measures the status and home bars. */
+  body > div[style*="safe-area-inset-top"] { padding: 47px 0 24px !important; }
   #root { position: relative; max-width: 430px; margin: 0 auto; overflow: hidden; }
 `;
 document.head.append(style);

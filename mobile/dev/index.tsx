@@ -8,14 +8,13 @@ import { AppRoot } from "@/AppRoot";
 import { changeLanguage } from "@/context/preferences";
 
 import { fakeServices } from "./fakeServices";
-import { PhoneInsets } from "./PhoneInsets";
 import { settings } from "./settings";
 
 // The screenshot run switches language without leaving the screen that it captures.
 Object.assign(window, { changeLanguage });
 
 function App(): ReactElement {
-  return <AppRoot services={fakeServices} settings={settings} wrapper={PhoneInsets} />;
+  return <AppRoot services={fakeServices} settings={settings} />;
 }
 
 registerRootComponent(App);

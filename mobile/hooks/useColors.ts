@@ -1,12 +1,25 @@
-import { useColorScheme } from "react-native";
+import { useSyncExternalStore } from "react";
+import { Appearance } from "react-native";
 
 import { COLOR_SCHEMES, type Colors } from "@/constants/theme";
 import { storedAppearance } from "@/context/preferences";
+import { storageStore } from "@/utils/storage";
 
-import { useStoredValue } from "./useStoredValue";
+function subscribeToColors(notify: () => void): () => void {
+  const appearanceSubscription = Appearance.addChangeListener(notify);
+  const unsubscribeFromStorage = storageStore.subscribe(notify);
+  return () => {
+    appearanceSubscription.remove();
+    unsubscribeFromStorage();
+  };
+}
+
+function getColors(): Colors {
+  const appearance = storedAppearance.get();
+  if (appearance !== "system") return COLOR_SCHEMES[appearance];
+  return Appearance.getColorScheme() === "dark" ? COLOR_SCHEMES.dark : COLOR_SCHEMES.light;
+}
 
 export function useColors(): Colors {
-  const systemScheme = useColorScheme() === "dark" ? "dark" : "light";
-  const appearance = useStoredValue(storedAppearance);
-  return COLOR_SCHEMES[appearance === "system" ? systemScheme : appearance];
+  return useSyncExternalStore(subscribeToColors, getColors);
 }
