@@ -2,13 +2,15 @@
 
 import time
 import uuid
+from datetime import timedelta
 
 from flask import Blueprint, abort, request
 
 from navo.database import JsonObject, db
 from navo.errors import ApiError
-from navo.market import get_current_time
+from navo.market import get_current_time, get_operator_date
 from navo.payments.models import Quote
+from navo.schedules.models import Schedule
 
 blueprint = Blueprint("dev", __name__, url_prefix="/dev")
 faults_by_path_prefix: dict[str, JsonObject] = {}
@@ -40,5 +42,15 @@ def set_route_fault() -> tuple[str, int]:
 @blueprint.post("/quotes/<uuid:quote_id>/expire")
 def expire_quote(quote_id: uuid.UUID) -> tuple[str, int]:
     db.get_or_404(Quote, quote_id).expires_at = get_current_time()
+    db.session.commit()
+    return "", 204
+
+
+@blueprint.post("/schedules/<uuid:schedule_id>/advance")
+def advance_schedule(schedule_id: uuid.UUID) -> tuple[str, int]:
+    """Make the schedule's next attempt, a run or its 24-hour retry, due now."""
+    schedule = db.get_or_404(Schedule, schedule_id)
+    schedule.next_run = min(schedule.next_run, get_operator_date() - timedelta(days=1))
+    schedule.due_at = get_current_time()
     db.session.commit()
     return "", 204

@@ -9,6 +9,11 @@ from navo.calls import sockets as call_sockets
 from navo.calls import tasks as call_tasks
 from navo.calls.schemas import SOCKET_SCHEMAS as CALL_SOCKET_SCHEMAS
 from navo.cards import routes as card_routes
+from navo.chat import operator_routes as chat_operator_routes
+from navo.chat import routes as chat_routes
+from navo.chat import sockets as chat_sockets
+from navo.chat import tasks as chat_tasks
+from navo.chat.schemas import SOCKET_SCHEMAS as CHAT_SOCKET_SCHEMAS
 from navo.contacts import routes as contact_routes
 from navo.fines import routes as fine_routes
 from navo.health import routes as health_routes
@@ -31,6 +36,10 @@ from navo.points import tasks as point_tasks
 from navo.profile import routes as profile_routes
 from navo.providers import routes as provider_routes
 from navo.providers import tasks as provider_tasks
+from navo.schedules import routes as schedule_routes
+from navo.schedules import tasks as schedule_tasks
+from navo.schedules import template_routes
+from navo.schedules.schemas import ScheduleEventSchema
 from navo.usage import routes as usage_routes
 
 BLUEPRINTS = [
@@ -38,6 +47,8 @@ BLUEPRINTS = [
     auth_routes.session_blueprint,
     call_routes.blueprint,
     card_routes.blueprint,
+    chat_operator_routes.blueprint,
+    chat_routes.blueprint,
     contact_routes.blueprint,
     fine_routes.blueprint,
     health_routes.blueprint,
@@ -54,6 +65,8 @@ BLUEPRINTS = [
     point_routes.blueprint,
     profile_routes.blueprint,
     provider_routes.blueprint,
+    schedule_routes.blueprint,
+    template_routes.blueprint,
     usage_routes.blueprint,
 ]
 
@@ -62,15 +75,20 @@ HANDLER_MODULES = [
     account_sockets,
     call_sockets,
     call_tasks,
+    chat_sockets,
+    chat_tasks,
     notification_tasks,
     operator_tasks,
     payment_tasks,
     point_tasks,
     provider_tasks,
+    schedule_tasks,
 ]
 
 # Payloads that no route mentions. The OpenAPI file lists them, so the app gets their types.
 SOCKET_SCHEMAS: list[type[Schema]] = [
     *CALL_SOCKET_SCHEMAS,
+    *CHAT_SOCKET_SCHEMAS,
+    ScheduleEventSchema,
     TransactionEventSchema,
 ]

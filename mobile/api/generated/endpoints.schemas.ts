@@ -79,9 +79,11 @@ export interface RefreshRequest {
   refreshToken: string;
 }
 
-export interface Readiness {
-  database: boolean;
-  redis: boolean;
+export interface WaitingThread {
+  id: string;
+  accountId: string;
+  msisdn: string;
+  waitingSince: string;
 }
 
 export type SourceType = typeof SourceType[keyof typeof SourceType];
@@ -216,10 +218,108 @@ export interface Transaction {
   createdAt: string;
 }
 
+export type ChatMessageFrom = typeof ChatMessageFrom[keyof typeof ChatMessageFrom];
+
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const ChatMessageFrom = {
+  user: 'user',
+  agent: 'agent',
+} as const;
+
+export type ChatMessageText = string | null;
+
+export type ChatMessageTransaction = Transaction | null;
+
+export interface ChatMessage {
+  id: string;
+  threadId: string;
+  msisdn: string;
+  sequence: number;
+  clientId: string;
+  from: ChatMessageFrom;
+  text: ChatMessageText;
+  imageUrl?: string;
+  imageWidth?: number;
+  imageHeight?: number;
+  transaction: ChatMessageTransaction;
+  sentAt: string;
+}
+
+export interface ThreadHistory {
+  messages: ChatMessage[];
+}
+
+export interface MessageDraft {
+  /**
+   * @minLength 1
+   * @maxLength 64
+   */
+  clientId: string;
+  /**
+   * @minLength 0
+   * @maxLength 65536
+   */
+  text?: string;
+  /**
+   * @minLength 1
+   * @maxLength 100
+   */
+  imageUrl?: string;
+}
+
+export interface PhotoFile {
+  file: Blob;
+}
+
+export interface UploadedPhoto {
+  url: string;
+}
+
+export interface Readiness {
+  database: boolean;
+  redis: boolean;
+}
+
+export type CategoryTotalCategory = typeof CategoryTotalCategory[keyof typeof CategoryTotalCategory];
+
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const CategoryTotalCategory = {
+  mobile: 'mobile',
+  internet: 'internet',
+  phone: 'phone',
+  utilities: 'utilities',
+  fines: 'fines',
+  other: 'other',
+  shopping: 'shopping',
+  transfers: 'transfers',
+} as const;
+
+export interface CategoryTotal {
+  category: CategoryTotalCategory;
+  total: string;
+}
+
 export type HistoryPageNextCursor = string | null;
 
 export interface HistoryPage {
   nextCursor: HistoryPageNextCursor;
+  items: Transaction[];
+  totals: CategoryTotal[];
+  /** The month before; for this month, up to the same day and time. */
+  previousTotals: CategoryTotal[];
+}
+
+export interface Statement {
+  items: Transaction[];
+  totals: CategoryTotal[];
+}
+
+export type TransactionPageNextCursor = string | null;
+
+export interface TransactionPage {
+  nextCursor: TransactionPageNextCursor;
   items: Transaction[];
 }
 
@@ -433,6 +533,270 @@ export interface ProviderAccount {
   amountDue: ProviderAccountAmountDue;
 }
 
+export type ScheduleFrequency = typeof ScheduleFrequency[keyof typeof ScheduleFrequency];
+
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const ScheduleFrequency = {
+  weekly: 'weekly',
+  monthly: 'monthly',
+} as const;
+
+export type ScheduleMode = typeof ScheduleMode[keyof typeof ScheduleMode];
+
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const ScheduleMode = {
+  fixed: 'fixed',
+  full_bill: 'full_bill',
+} as const;
+
+export type ScheduleCategory = typeof ScheduleCategory[keyof typeof ScheduleCategory];
+
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const ScheduleCategory = {
+  mobile: 'mobile',
+  internet: 'internet',
+  phone: 'phone',
+  utilities: 'utilities',
+  fines: 'fines',
+  other: 'other',
+  shopping: 'shopping',
+  transfers: 'transfers',
+} as const;
+
+export type ScheduleAccountNumber = string | null;
+
+export type ScheduleTemplateId = string | null;
+
+export type ScheduleStatus = typeof ScheduleStatus[keyof typeof ScheduleStatus];
+
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const ScheduleStatus = {
+  active: 'active',
+  paused: 'paused',
+  failed: 'failed',
+} as const;
+
+export type ScheduleProblem = typeof ScheduleProblem[keyof typeof ScheduleProblem];
+
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const ScheduleProblem = {
+  nothing_due: 'nothing_due',
+  above_maximum: 'above_maximum',
+  short_funds: 'short_funds',
+  declined: 'declined',
+} as const;
+
+export type ScheduleFirstShortfallOn = string | null;
+
+export interface Schedule {
+  frequency: ScheduleFrequency;
+  nextRun: string;
+  mode: ScheduleMode;
+  /** The amount, or the largest full bill to pay. */
+  amount: string;
+  id: string;
+  name: string;
+  destination: Destination;
+  category: ScheduleCategory;
+  counterparty: string;
+  accountNumber: ScheduleAccountNumber;
+  templateId: ScheduleTemplateId;
+  status: ScheduleStatus;
+  problem: ScheduleProblem;
+  firstShortfallOn: ScheduleFirstShortfallOn;
+}
+
+export type ScheduleRequestFrequency = typeof ScheduleRequestFrequency[keyof typeof ScheduleRequestFrequency];
+
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const ScheduleRequestFrequency = {
+  weekly: 'weekly',
+  monthly: 'monthly',
+} as const;
+
+export type ScheduleRequestMode = typeof ScheduleRequestMode[keyof typeof ScheduleRequestMode];
+
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const ScheduleRequestMode = {
+  fixed: 'fixed',
+  full_bill: 'full_bill',
+} as const;
+
+export interface ScheduleRequest {
+  frequency: ScheduleRequestFrequency;
+  nextRun: string;
+  mode: ScheduleRequestMode;
+  /** The amount, or the largest full bill to pay. */
+  amount: string;
+  templateId: string;
+}
+
+export type ScheduleTermsFrequency = typeof ScheduleTermsFrequency[keyof typeof ScheduleTermsFrequency];
+
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const ScheduleTermsFrequency = {
+  weekly: 'weekly',
+  monthly: 'monthly',
+} as const;
+
+export type ScheduleTermsMode = typeof ScheduleTermsMode[keyof typeof ScheduleTermsMode];
+
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const ScheduleTermsMode = {
+  fixed: 'fixed',
+  full_bill: 'full_bill',
+} as const;
+
+export interface ScheduleTerms {
+  frequency: ScheduleTermsFrequency;
+  nextRun: string;
+  mode: ScheduleTermsMode;
+  /** The amount, or the largest full bill to pay. */
+  amount: string;
+}
+
+export type ScheduleRunProblem = typeof ScheduleRunProblem[keyof typeof ScheduleRunProblem];
+
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const ScheduleRunProblem = {
+  nothing_due: 'nothing_due',
+  above_maximum: 'above_maximum',
+  short_funds: 'short_funds',
+  declined: 'declined',
+} as const;
+
+export type ScheduleRunTransaction = Transaction | null;
+
+export interface ScheduleRun {
+  id: string;
+  dueOn: string;
+  problem: ScheduleRunProblem;
+  transaction: ScheduleRunTransaction;
+}
+
+export type ScheduleRunPageNextCursor = string | null;
+
+export interface ScheduleRunPage {
+  nextCursor: ScheduleRunPageNextCursor;
+  items: ScheduleRun[];
+}
+
+export type AutoTopUpLabel = string | null;
+
+export interface AutoTopUp {
+  threshold: string;
+  amount: string;
+  msisdn: string;
+  label: AutoTopUpLabel;
+  isPrimary: boolean;
+}
+
+export interface AutoTopUpRequest {
+  threshold: string;
+  amount: string;
+}
+
+export type TemplateCategory = typeof TemplateCategory[keyof typeof TemplateCategory];
+
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const TemplateCategory = {
+  mobile: 'mobile',
+  internet: 'internet',
+  phone: 'phone',
+  utilities: 'utilities',
+  fines: 'fines',
+  other: 'other',
+  shopping: 'shopping',
+  transfers: 'transfers',
+} as const;
+
+export type TemplateAccountNumber = string | null;
+
+export type TemplateFieldValues = {[key: string]: string};
+
+export type TemplateAmount = string | null;
+
+export interface Template {
+  id: string;
+  name: string;
+  destination: Destination;
+  category: TemplateCategory;
+  counterparty: string;
+  accountNumber: TemplateAccountNumber;
+  readonly providerId?: string;
+  readonly fieldValues?: TemplateFieldValues;
+  amount: TemplateAmount;
+}
+
+export type TemplateRequestAmount = string | null;
+
+export interface TemplateRequest {
+  /**
+   * @minLength 1
+   * @maxLength 40
+   */
+  name: string;
+  destination: Destination;
+  amount: TemplateRequestAmount;
+}
+
+export interface MessageRequest {
+  /**
+   * @minLength 1
+   * @maxLength 64
+   */
+  clientId: string;
+  /**
+   * @minLength 0
+   * @maxLength 65536
+   */
+  text?: string;
+  /**
+   * @minLength 1
+   * @maxLength 100
+   */
+  imageUrl?: string;
+  msisdn: string;
+  transactionId?: string;
+}
+
+export interface ThreadHistoryRequest {
+  /**
+   * @minimum 0
+   * @maximum 2147483647
+   */
+  before?: number;
+  msisdn: string;
+}
+
+export interface ThreadReadRequest {
+  msisdn: string;
+  /**
+   * @minimum 0
+   * @maximum 2147483647
+   */
+  sequence: number;
+}
+
+export interface ThreadReference {
+  msisdn: string;
+}
+
+export interface ScheduleEvent {
+  id: string;
+}
+
 export type TransactionEventStatus = typeof TransactionEventStatus[keyof typeof TransactionEventStatus];
 
 
@@ -459,7 +823,58 @@ export type UnprocessableEntityResponse = ErrorBody;
  */
 export type DefaultErrorResponse = ErrorBody;
 
+export type ListThreadMessagesParams = {
+/**
+ * @minimum 0
+ * @maximum 2147483647
+ */
+before?: number;
+};
+
+export type UploadChatPhotoParams = {
+msisdn: string;
+};
+
 export type GetHistoryParams = {
+cursor?: string;
+/**
+ * YYYY-MM in the operator's time zone. Defaults to this month.
+ * @pattern ^20[0-9]{2}-(0[1-9]|1[0-2])\Z
+ */
+month?: string;
+category?: GetHistoryCategory;
+/**
+ * A name, account number or amount, sought in every month.
+ * @minLength 1
+ * @maxLength 100
+ */
+search?: string;
+};
+
+export type GetHistoryCategory = typeof GetHistoryCategory[keyof typeof GetHistoryCategory];
+
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const GetHistoryCategory = {
+  mobile: 'mobile',
+  internet: 'internet',
+  phone: 'phone',
+  utilities: 'utilities',
+  fines: 'fines',
+  other: 'other',
+  shopping: 'shopping',
+  transfers: 'transfers',
+} as const;
+
+export type GetStatementParams = {
+/**
+ * YYYY-MM in the operator's time zone. Defaults to this month.
+ * @pattern ^20[0-9]{2}-(0[1-9]|1[0-2])\Z
+ */
+month?: string;
+};
+
+export type GetCashbackHistoryParams = {
 cursor?: string;
 };
 
@@ -476,5 +891,9 @@ export type SubmitPaymentHeaders = {
  * @maxLength 100
  */
 'Idempotency-Key': string;
+};
+
+export type ListScheduleRunsParams = {
+cursor?: string;
 };
 

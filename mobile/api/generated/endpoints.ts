@@ -22,15 +22,24 @@ import type {
 
 import type {
   AccountLookupRequest,
+  AutoTopUp,
+  AutoTopUpRequest,
+  ChatMessage,
   DefaultErrorResponse,
+  GetCashbackHistoryParams,
   GetHistoryParams,
   GetHomeParams,
+  GetStatementParams,
   HistoryPage,
   Home,
+  ListScheduleRunsParams,
+  ListThreadMessagesParams,
+  MessageDraft,
   OtpChallenge,
   OtpRequest,
   PackageList,
   PaymentRequest,
+  PhotoFile,
   Provider,
   ProviderAccount,
   Quote,
@@ -38,11 +47,23 @@ import type {
   QuoteRequest,
   Readiness,
   RefreshRequest,
+  Schedule,
+  ScheduleRequest,
+  ScheduleRunPage,
+  ScheduleTerms,
+  Statement,
   SubmitPaymentHeaders,
+  Template,
+  TemplateRequest,
+  ThreadHistory,
   Tokens,
   Transaction,
+  TransactionPage,
   UnprocessableEntityResponse,
-  VerifyRequest
+  UploadChatPhotoParams,
+  UploadedPhoto,
+  VerifyRequest,
+  WaitingThread
 } from './endpoints.schemas';
 
 import { sendRequest } from '../client';
@@ -288,6 +309,614 @@ const {mutation: mutationOptions, request: requestOptions} = options ?
     }
     
 /**
+ * @summary List the threads whose last message is the user's, longest wait first.
+ */
+export const listWaitingThreads = (
+    
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<WaitingThread[]>(
+      {url: `/operator/chat/threads`, method: 'GET', signal
+    },
+      options);
+    }
+  
+
+
+
+export const getListWaitingThreadsQueryKey = () => {
+    return [
+    `/operator/chat/threads`
+    ] as const;
+    }
+
+    
+export const getListWaitingThreadsQueryOptions = <TData = Awaited<ReturnType<typeof listWaitingThreads>>, TError = ErrorType<DefaultErrorResponse>>( options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listWaitingThreads>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListWaitingThreadsQueryKey();
+
+  
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listWaitingThreads>>> = ({ signal }) => listWaitingThreads(requestOptions, signal);
+
+      
+
+      
+
+   return  { queryKey, queryFn, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listWaitingThreads>>, TError, TData> & { queryKey: DataTag<QueryKey, TData, TError> }
+}
+
+export type ListWaitingThreadsQueryResult = NonNullable<Awaited<ReturnType<typeof listWaitingThreads>>>
+export type ListWaitingThreadsQueryError = ErrorType<DefaultErrorResponse>
+
+
+export function useListWaitingThreads<TData = Awaited<ReturnType<typeof listWaitingThreads>>, TError = ErrorType<DefaultErrorResponse>>(
+  options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listWaitingThreads>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listWaitingThreads>>,
+          TError,
+          Awaited<ReturnType<typeof listWaitingThreads>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+export function useListWaitingThreads<TData = Awaited<ReturnType<typeof listWaitingThreads>>, TError = ErrorType<DefaultErrorResponse>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listWaitingThreads>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listWaitingThreads>>,
+          TError,
+          Awaited<ReturnType<typeof listWaitingThreads>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+export function useListWaitingThreads<TData = Awaited<ReturnType<typeof listWaitingThreads>>, TError = ErrorType<DefaultErrorResponse>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listWaitingThreads>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+/**
+ * @summary List the threads whose last message is the user's, longest wait first.
+ */
+
+export function useListWaitingThreads<TData = Awaited<ReturnType<typeof listWaitingThreads>>, TError = ErrorType<DefaultErrorResponse>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listWaitingThreads>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient 
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> } {
+
+  const queryOptions = getListWaitingThreadsQueryOptions(options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> };
+
+  query.queryKey = queryOptions.queryKey ;
+
+  return query;
+}
+
+
+
+
+export const listThreadMessages = (
+    threadId: string,
+    params?: ListThreadMessagesParams,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<ThreadHistory>(
+      {url: `/operator/chat/threads/${threadId}/messages`, method: 'GET',
+        params, signal
+    },
+      options);
+    }
+  
+
+
+
+export const getListThreadMessagesQueryKey = (threadId?: string,
+    params?: ListThreadMessagesParams,) => {
+    return [
+    `/operator/chat/threads/${threadId}/messages`, ...(params ? [params]: [])
+    ] as const;
+    }
+
+    
+export const getListThreadMessagesQueryOptions = <TData = Awaited<ReturnType<typeof listThreadMessages>>, TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>>(threadId: string,
+    params?: ListThreadMessagesParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listThreadMessages>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListThreadMessagesQueryKey(threadId,params);
+
+  
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listThreadMessages>>> = ({ signal }) => listThreadMessages(threadId,params, requestOptions, signal);
+
+      
+
+      
+
+   return  { queryKey, queryFn, enabled: !!(threadId), ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listThreadMessages>>, TError, TData> & { queryKey: DataTag<QueryKey, TData, TError> }
+}
+
+export type ListThreadMessagesQueryResult = NonNullable<Awaited<ReturnType<typeof listThreadMessages>>>
+export type ListThreadMessagesQueryError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>
+
+
+export function useListThreadMessages<TData = Awaited<ReturnType<typeof listThreadMessages>>, TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>>(
+ threadId: string,
+    params: undefined |  ListThreadMessagesParams, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listThreadMessages>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listThreadMessages>>,
+          TError,
+          Awaited<ReturnType<typeof listThreadMessages>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+export function useListThreadMessages<TData = Awaited<ReturnType<typeof listThreadMessages>>, TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>>(
+ threadId: string,
+    params?: ListThreadMessagesParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listThreadMessages>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listThreadMessages>>,
+          TError,
+          Awaited<ReturnType<typeof listThreadMessages>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+export function useListThreadMessages<TData = Awaited<ReturnType<typeof listThreadMessages>>, TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>>(
+ threadId: string,
+    params?: ListThreadMessagesParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listThreadMessages>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+
+export function useListThreadMessages<TData = Awaited<ReturnType<typeof listThreadMessages>>, TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>>(
+ threadId: string,
+    params?: ListThreadMessagesParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listThreadMessages>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient 
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> } {
+
+  const queryOptions = getListThreadMessagesQueryOptions(threadId,params,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> };
+
+  query.queryKey = queryOptions.queryKey ;
+
+  return query;
+}
+
+
+
+
+export const postAgentReply = (
+    threadId: string,
+    messageDraft: MessageDraft,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<ChatMessage>(
+      {url: `/operator/chat/threads/${threadId}/messages`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: messageDraft, signal
+    },
+      options);
+    }
+  
+
+
+export const getPostAgentReplyMutationOptions = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof postAgentReply>>, TError,{threadId: string;data: MessageDraft}, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof postAgentReply>>, TError,{threadId: string;data: MessageDraft}, TContext> => {
+
+const mutationKey = ['postAgentReply'];
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+      
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof postAgentReply>>, {threadId: string;data: MessageDraft}> = (props) => {
+          const {threadId,data} = props ?? {};
+
+          return  postAgentReply(threadId,data,requestOptions)
+        }
+
+        
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type PostAgentReplyMutationResult = NonNullable<Awaited<ReturnType<typeof postAgentReply>>>
+    export type PostAgentReplyMutationBody = MessageDraft
+    export type PostAgentReplyMutationError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>
+
+    export const usePostAgentReply = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof postAgentReply>>, TError,{threadId: string;data: MessageDraft}, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof postAgentReply>>,
+        TError,
+        {threadId: string;data: MessageDraft},
+        TContext
+      > => {
+
+      const mutationOptions = getPostAgentReplyMutationOptions(options);
+
+      return useMutation(mutationOptions, queryClient);
+    }
+    
+export const uploadAgentPhoto = (
+    threadId: string,
+    photoFile: PhotoFile,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      const formData = new FormData();
+formData.append(`file`, photoFile.file)
+
+      return sendRequest<UploadedPhoto>(
+      {url: `/operator/chat/threads/${threadId}/photos`, method: 'POST',
+      headers: {'Content-Type': 'multipart/form-data', },
+       data: formData, signal
+    },
+      options);
+    }
+  
+
+
+export const getUploadAgentPhotoMutationOptions = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof uploadAgentPhoto>>, TError,{threadId: string;data: PhotoFile}, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof uploadAgentPhoto>>, TError,{threadId: string;data: PhotoFile}, TContext> => {
+
+const mutationKey = ['uploadAgentPhoto'];
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+      
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof uploadAgentPhoto>>, {threadId: string;data: PhotoFile}> = (props) => {
+          const {threadId,data} = props ?? {};
+
+          return  uploadAgentPhoto(threadId,data,requestOptions)
+        }
+
+        
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type UploadAgentPhotoMutationResult = NonNullable<Awaited<ReturnType<typeof uploadAgentPhoto>>>
+    export type UploadAgentPhotoMutationBody = PhotoFile
+    export type UploadAgentPhotoMutationError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>
+
+    export const useUploadAgentPhoto = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof uploadAgentPhoto>>, TError,{threadId: string;data: PhotoFile}, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof uploadAgentPhoto>>,
+        TError,
+        {threadId: string;data: PhotoFile},
+        TContext
+      > => {
+
+      const mutationOptions = getUploadAgentPhotoMutationOptions(options);
+
+      return useMutation(mutationOptions, queryClient);
+    }
+    
+export const signalAgentTyping = (
+    threadId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<void>(
+      {url: `/operator/chat/threads/${threadId}/typing`, method: 'POST', signal
+    },
+      options);
+    }
+  
+
+
+export const getSignalAgentTypingMutationOptions = <TError = ErrorType<DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof signalAgentTyping>>, TError,{threadId: string}, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof signalAgentTyping>>, TError,{threadId: string}, TContext> => {
+
+const mutationKey = ['signalAgentTyping'];
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+      
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof signalAgentTyping>>, {threadId: string}> = (props) => {
+          const {threadId} = props ?? {};
+
+          return  signalAgentTyping(threadId,requestOptions)
+        }
+
+        
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type SignalAgentTypingMutationResult = NonNullable<Awaited<ReturnType<typeof signalAgentTyping>>>
+    
+    export type SignalAgentTypingMutationError = ErrorType<DefaultErrorResponse>
+
+    export const useSignalAgentTyping = <TError = ErrorType<DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof signalAgentTyping>>, TError,{threadId: string}, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof signalAgentTyping>>,
+        TError,
+        {threadId: string},
+        TContext
+      > => {
+
+      const mutationOptions = getSignalAgentTypingMutationOptions(options);
+
+      return useMutation(mutationOptions, queryClient);
+    }
+    
+export const getThreadPhoto = (
+    photoId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<Blob>(
+      {url: `/operator/chat/photos/${photoId}`, method: 'GET',
+        responseType: 'blob', signal
+    },
+      options);
+    }
+  
+
+
+
+export const getGetThreadPhotoQueryKey = (photoId?: string,) => {
+    return [
+    `/operator/chat/photos/${photoId}`
+    ] as const;
+    }
+
+    
+export const getGetThreadPhotoQueryOptions = <TData = Awaited<ReturnType<typeof getThreadPhoto>>, TError = ErrorType<DefaultErrorResponse>>(photoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getThreadPhoto>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetThreadPhotoQueryKey(photoId);
+
+  
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getThreadPhoto>>> = ({ signal }) => getThreadPhoto(photoId, requestOptions, signal);
+
+      
+
+      
+
+   return  { queryKey, queryFn, enabled: !!(photoId), ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getThreadPhoto>>, TError, TData> & { queryKey: DataTag<QueryKey, TData, TError> }
+}
+
+export type GetThreadPhotoQueryResult = NonNullable<Awaited<ReturnType<typeof getThreadPhoto>>>
+export type GetThreadPhotoQueryError = ErrorType<DefaultErrorResponse>
+
+
+export function useGetThreadPhoto<TData = Awaited<ReturnType<typeof getThreadPhoto>>, TError = ErrorType<DefaultErrorResponse>>(
+ photoId: string, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getThreadPhoto>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getThreadPhoto>>,
+          TError,
+          Awaited<ReturnType<typeof getThreadPhoto>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+export function useGetThreadPhoto<TData = Awaited<ReturnType<typeof getThreadPhoto>>, TError = ErrorType<DefaultErrorResponse>>(
+ photoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getThreadPhoto>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getThreadPhoto>>,
+          TError,
+          Awaited<ReturnType<typeof getThreadPhoto>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+export function useGetThreadPhoto<TData = Awaited<ReturnType<typeof getThreadPhoto>>, TError = ErrorType<DefaultErrorResponse>>(
+ photoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getThreadPhoto>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+
+export function useGetThreadPhoto<TData = Awaited<ReturnType<typeof getThreadPhoto>>, TError = ErrorType<DefaultErrorResponse>>(
+ photoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getThreadPhoto>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient 
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> } {
+
+  const queryOptions = getGetThreadPhotoQueryOptions(photoId,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> };
+
+  query.queryKey = queryOptions.queryKey ;
+
+  return query;
+}
+
+
+
+
+/**
+ * @summary Store a photo, whose `url` then goes in a message as `imageUrl`.
+ */
+export const uploadChatPhoto = (
+    photoFile: PhotoFile,
+    params: UploadChatPhotoParams,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      const formData = new FormData();
+formData.append(`file`, photoFile.file)
+
+      return sendRequest<UploadedPhoto>(
+      {url: `/chat/upload`, method: 'POST',
+      headers: {'Content-Type': 'multipart/form-data', },
+       data: formData,
+        params, signal
+    },
+      options);
+    }
+  
+
+
+export const getUploadChatPhotoMutationOptions = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof uploadChatPhoto>>, TError,{data: PhotoFile;params: UploadChatPhotoParams}, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof uploadChatPhoto>>, TError,{data: PhotoFile;params: UploadChatPhotoParams}, TContext> => {
+
+const mutationKey = ['uploadChatPhoto'];
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+      
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof uploadChatPhoto>>, {data: PhotoFile;params: UploadChatPhotoParams}> = (props) => {
+          const {data,params} = props ?? {};
+
+          return  uploadChatPhoto(data,params,requestOptions)
+        }
+
+        
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type UploadChatPhotoMutationResult = NonNullable<Awaited<ReturnType<typeof uploadChatPhoto>>>
+    export type UploadChatPhotoMutationBody = PhotoFile
+    export type UploadChatPhotoMutationError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>
+
+    /**
+ * @summary Store a photo, whose `url` then goes in a message as `imageUrl`.
+ */
+export const useUploadChatPhoto = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof uploadChatPhoto>>, TError,{data: PhotoFile;params: UploadChatPhotoParams}, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof uploadChatPhoto>>,
+        TError,
+        {data: PhotoFile;params: UploadChatPhotoParams},
+        TContext
+      > => {
+
+      const mutationOptions = getUploadChatPhotoMutationOptions(options);
+
+      return useMutation(mutationOptions, queryClient);
+    }
+    
+export const getChatPhoto = (
+    photoId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<Blob>(
+      {url: `/chat/photos/${photoId}`, method: 'GET',
+        responseType: 'blob', signal
+    },
+      options);
+    }
+  
+
+
+
+export const getGetChatPhotoQueryKey = (photoId?: string,) => {
+    return [
+    `/chat/photos/${photoId}`
+    ] as const;
+    }
+
+    
+export const getGetChatPhotoQueryOptions = <TData = Awaited<ReturnType<typeof getChatPhoto>>, TError = ErrorType<DefaultErrorResponse>>(photoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getChatPhoto>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetChatPhotoQueryKey(photoId);
+
+  
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getChatPhoto>>> = ({ signal }) => getChatPhoto(photoId, requestOptions, signal);
+
+      
+
+      
+
+   return  { queryKey, queryFn, enabled: !!(photoId), ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getChatPhoto>>, TError, TData> & { queryKey: DataTag<QueryKey, TData, TError> }
+}
+
+export type GetChatPhotoQueryResult = NonNullable<Awaited<ReturnType<typeof getChatPhoto>>>
+export type GetChatPhotoQueryError = ErrorType<DefaultErrorResponse>
+
+
+export function useGetChatPhoto<TData = Awaited<ReturnType<typeof getChatPhoto>>, TError = ErrorType<DefaultErrorResponse>>(
+ photoId: string, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getChatPhoto>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getChatPhoto>>,
+          TError,
+          Awaited<ReturnType<typeof getChatPhoto>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+export function useGetChatPhoto<TData = Awaited<ReturnType<typeof getChatPhoto>>, TError = ErrorType<DefaultErrorResponse>>(
+ photoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getChatPhoto>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getChatPhoto>>,
+          TError,
+          Awaited<ReturnType<typeof getChatPhoto>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+export function useGetChatPhoto<TData = Awaited<ReturnType<typeof getChatPhoto>>, TError = ErrorType<DefaultErrorResponse>>(
+ photoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getChatPhoto>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+
+export function useGetChatPhoto<TData = Awaited<ReturnType<typeof getChatPhoto>>, TError = ErrorType<DefaultErrorResponse>>(
+ photoId: string, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getChatPhoto>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient 
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> } {
+
+  const queryOptions = getGetChatPhotoQueryOptions(photoId,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> };
+
+  query.queryKey = queryOptions.queryKey ;
+
+  return query;
+}
+
+
+
+
+/**
  * @summary Answer while the process runs.
  */
 export const getHealth = (
@@ -471,6 +1100,9 @@ export function useGetReadiness<TData = Awaited<ReturnType<typeof getReadiness>>
 
 
 
+/**
+ * @summary Return a page of transactions, and the totals of the whole month whatever the filter.
+ */
 export const getHistory = (
     params?: GetHistoryParams,
  options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
@@ -540,6 +1172,9 @@ export function useGetHistory<TData = Awaited<ReturnType<typeof getHistory>>, TE
  params?: GetHistoryParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getHistory>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
  , queryClient?: QueryClient
   ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+/**
+ * @summary Return a page of transactions, and the totals of the whole month whatever the filter.
+ */
 
 export function useGetHistory<TData = Awaited<ReturnType<typeof getHistory>>, TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>>(
  params?: GetHistoryParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getHistory>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
@@ -547,6 +1182,186 @@ export function useGetHistory<TData = Awaited<ReturnType<typeof getHistory>>, TE
  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> } {
 
   const queryOptions = getGetHistoryQueryOptions(params,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> };
+
+  query.queryKey = queryOptions.queryKey ;
+
+  return query;
+}
+
+
+
+
+/**
+ * @summary Return every transaction of the month, oldest first.
+ */
+export const getStatement = (
+    params?: GetStatementParams,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<Statement>(
+      {url: `/history/statement`, method: 'GET',
+        params, signal
+    },
+      options);
+    }
+  
+
+
+
+export const getGetStatementQueryKey = (params?: GetStatementParams,) => {
+    return [
+    `/history/statement`, ...(params ? [params]: [])
+    ] as const;
+    }
+
+    
+export const getGetStatementQueryOptions = <TData = Awaited<ReturnType<typeof getStatement>>, TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>>(params?: GetStatementParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getStatement>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetStatementQueryKey(params);
+
+  
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getStatement>>> = ({ signal }) => getStatement(params, requestOptions, signal);
+
+      
+
+      
+
+   return  { queryKey, queryFn, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getStatement>>, TError, TData> & { queryKey: DataTag<QueryKey, TData, TError> }
+}
+
+export type GetStatementQueryResult = NonNullable<Awaited<ReturnType<typeof getStatement>>>
+export type GetStatementQueryError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>
+
+
+export function useGetStatement<TData = Awaited<ReturnType<typeof getStatement>>, TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>>(
+ params: undefined |  GetStatementParams, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getStatement>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getStatement>>,
+          TError,
+          Awaited<ReturnType<typeof getStatement>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+export function useGetStatement<TData = Awaited<ReturnType<typeof getStatement>>, TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>>(
+ params?: GetStatementParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getStatement>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getStatement>>,
+          TError,
+          Awaited<ReturnType<typeof getStatement>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+export function useGetStatement<TData = Awaited<ReturnType<typeof getStatement>>, TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>>(
+ params?: GetStatementParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getStatement>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+/**
+ * @summary Return every transaction of the month, oldest first.
+ */
+
+export function useGetStatement<TData = Awaited<ReturnType<typeof getStatement>>, TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>>(
+ params?: GetStatementParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getStatement>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient 
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> } {
+
+  const queryOptions = getGetStatementQueryOptions(params,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> };
+
+  query.queryKey = queryOptions.queryKey ;
+
+  return query;
+}
+
+
+
+
+export const getCashbackHistory = (
+    params?: GetCashbackHistoryParams,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<TransactionPage>(
+      {url: `/history/cashback`, method: 'GET',
+        params, signal
+    },
+      options);
+    }
+  
+
+
+
+export const getGetCashbackHistoryQueryKey = (params?: GetCashbackHistoryParams,) => {
+    return [
+    `/history/cashback`, ...(params ? [params]: [])
+    ] as const;
+    }
+
+    
+export const getGetCashbackHistoryQueryOptions = <TData = Awaited<ReturnType<typeof getCashbackHistory>>, TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>>(params?: GetCashbackHistoryParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getCashbackHistory>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetCashbackHistoryQueryKey(params);
+
+  
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getCashbackHistory>>> = ({ signal }) => getCashbackHistory(params, requestOptions, signal);
+
+      
+
+      
+
+   return  { queryKey, queryFn, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getCashbackHistory>>, TError, TData> & { queryKey: DataTag<QueryKey, TData, TError> }
+}
+
+export type GetCashbackHistoryQueryResult = NonNullable<Awaited<ReturnType<typeof getCashbackHistory>>>
+export type GetCashbackHistoryQueryError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>
+
+
+export function useGetCashbackHistory<TData = Awaited<ReturnType<typeof getCashbackHistory>>, TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>>(
+ params: undefined |  GetCashbackHistoryParams, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getCashbackHistory>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getCashbackHistory>>,
+          TError,
+          Awaited<ReturnType<typeof getCashbackHistory>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+export function useGetCashbackHistory<TData = Awaited<ReturnType<typeof getCashbackHistory>>, TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>>(
+ params?: GetCashbackHistoryParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getCashbackHistory>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getCashbackHistory>>,
+          TError,
+          Awaited<ReturnType<typeof getCashbackHistory>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+export function useGetCashbackHistory<TData = Awaited<ReturnType<typeof getCashbackHistory>>, TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>>(
+ params?: GetCashbackHistoryParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getCashbackHistory>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+
+export function useGetCashbackHistory<TData = Awaited<ReturnType<typeof getCashbackHistory>>, TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>>(
+ params?: GetCashbackHistoryParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getCashbackHistory>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient 
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> } {
+
+  const queryOptions = getGetCashbackHistoryQueryOptions(params,options)
 
   const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> };
 
@@ -1147,6 +1962,1004 @@ const {mutation: mutationOptions, request: requestOptions} = options ?
       > => {
 
       const mutationOptions = getLookUpProviderAccountMutationOptions(options);
+
+      return useMutation(mutationOptions, queryClient);
+    }
+    
+export const listSchedules = (
+    
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<Schedule[]>(
+      {url: `/schedules`, method: 'GET', signal
+    },
+      options);
+    }
+  
+
+
+
+export const getListSchedulesQueryKey = () => {
+    return [
+    `/schedules`
+    ] as const;
+    }
+
+    
+export const getListSchedulesQueryOptions = <TData = Awaited<ReturnType<typeof listSchedules>>, TError = ErrorType<DefaultErrorResponse>>( options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listSchedules>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListSchedulesQueryKey();
+
+  
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listSchedules>>> = ({ signal }) => listSchedules(requestOptions, signal);
+
+      
+
+      
+
+   return  { queryKey, queryFn, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listSchedules>>, TError, TData> & { queryKey: DataTag<QueryKey, TData, TError> }
+}
+
+export type ListSchedulesQueryResult = NonNullable<Awaited<ReturnType<typeof listSchedules>>>
+export type ListSchedulesQueryError = ErrorType<DefaultErrorResponse>
+
+
+export function useListSchedules<TData = Awaited<ReturnType<typeof listSchedules>>, TError = ErrorType<DefaultErrorResponse>>(
+  options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listSchedules>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listSchedules>>,
+          TError,
+          Awaited<ReturnType<typeof listSchedules>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+export function useListSchedules<TData = Awaited<ReturnType<typeof listSchedules>>, TError = ErrorType<DefaultErrorResponse>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listSchedules>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listSchedules>>,
+          TError,
+          Awaited<ReturnType<typeof listSchedules>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+export function useListSchedules<TData = Awaited<ReturnType<typeof listSchedules>>, TError = ErrorType<DefaultErrorResponse>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listSchedules>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+
+export function useListSchedules<TData = Awaited<ReturnType<typeof listSchedules>>, TError = ErrorType<DefaultErrorResponse>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listSchedules>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient 
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> } {
+
+  const queryOptions = getListSchedulesQueryOptions(options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> };
+
+  query.queryKey = queryOptions.queryKey ;
+
+  return query;
+}
+
+
+
+
+export const createSchedule = (
+    scheduleRequest: ScheduleRequest,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<Schedule>(
+      {url: `/schedules`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: scheduleRequest, signal
+    },
+      options);
+    }
+  
+
+
+export const getCreateScheduleMutationOptions = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof createSchedule>>, TError,{data: ScheduleRequest}, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof createSchedule>>, TError,{data: ScheduleRequest}, TContext> => {
+
+const mutationKey = ['createSchedule'];
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+      
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof createSchedule>>, {data: ScheduleRequest}> = (props) => {
+          const {data} = props ?? {};
+
+          return  createSchedule(data,requestOptions)
+        }
+
+        
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type CreateScheduleMutationResult = NonNullable<Awaited<ReturnType<typeof createSchedule>>>
+    export type CreateScheduleMutationBody = ScheduleRequest
+    export type CreateScheduleMutationError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>
+
+    export const useCreateSchedule = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof createSchedule>>, TError,{data: ScheduleRequest}, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof createSchedule>>,
+        TError,
+        {data: ScheduleRequest},
+        TContext
+      > => {
+
+      const mutationOptions = getCreateScheduleMutationOptions(options);
+
+      return useMutation(mutationOptions, queryClient);
+    }
+    
+export const updateSchedule = (
+    scheduleId: string,
+    scheduleTerms: ScheduleTerms,
+ options?: SecondParameter<typeof sendRequest>,) => {
+      
+      
+      return sendRequest<Schedule>(
+      {url: `/schedules/${scheduleId}`, method: 'PUT',
+      headers: {'Content-Type': 'application/json', },
+      data: scheduleTerms
+    },
+      options);
+    }
+  
+
+
+export const getUpdateScheduleMutationOptions = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof updateSchedule>>, TError,{scheduleId: string;data: ScheduleTerms}, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof updateSchedule>>, TError,{scheduleId: string;data: ScheduleTerms}, TContext> => {
+
+const mutationKey = ['updateSchedule'];
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+      
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof updateSchedule>>, {scheduleId: string;data: ScheduleTerms}> = (props) => {
+          const {scheduleId,data} = props ?? {};
+
+          return  updateSchedule(scheduleId,data,requestOptions)
+        }
+
+        
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type UpdateScheduleMutationResult = NonNullable<Awaited<ReturnType<typeof updateSchedule>>>
+    export type UpdateScheduleMutationBody = ScheduleTerms
+    export type UpdateScheduleMutationError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>
+
+    export const useUpdateSchedule = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof updateSchedule>>, TError,{scheduleId: string;data: ScheduleTerms}, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof updateSchedule>>,
+        TError,
+        {scheduleId: string;data: ScheduleTerms},
+        TContext
+      > => {
+
+      const mutationOptions = getUpdateScheduleMutationOptions(options);
+
+      return useMutation(mutationOptions, queryClient);
+    }
+    
+export const deleteSchedule = (
+    scheduleId: string,
+ options?: SecondParameter<typeof sendRequest>,) => {
+      
+      
+      return sendRequest<void>(
+      {url: `/schedules/${scheduleId}`, method: 'DELETE'
+    },
+      options);
+    }
+  
+
+
+export const getDeleteScheduleMutationOptions = <TError = ErrorType<DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof deleteSchedule>>, TError,{scheduleId: string}, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof deleteSchedule>>, TError,{scheduleId: string}, TContext> => {
+
+const mutationKey = ['deleteSchedule'];
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+      
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof deleteSchedule>>, {scheduleId: string}> = (props) => {
+          const {scheduleId} = props ?? {};
+
+          return  deleteSchedule(scheduleId,requestOptions)
+        }
+
+        
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type DeleteScheduleMutationResult = NonNullable<Awaited<ReturnType<typeof deleteSchedule>>>
+    
+    export type DeleteScheduleMutationError = ErrorType<DefaultErrorResponse>
+
+    export const useDeleteSchedule = <TError = ErrorType<DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof deleteSchedule>>, TError,{scheduleId: string}, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof deleteSchedule>>,
+        TError,
+        {scheduleId: string},
+        TContext
+      > => {
+
+      const mutationOptions = getDeleteScheduleMutationOptions(options);
+
+      return useMutation(mutationOptions, queryClient);
+    }
+    
+export const pauseSchedule = (
+    scheduleId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<Schedule>(
+      {url: `/schedules/${scheduleId}/pause`, method: 'POST', signal
+    },
+      options);
+    }
+  
+
+
+export const getPauseScheduleMutationOptions = <TError = ErrorType<DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof pauseSchedule>>, TError,{scheduleId: string}, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof pauseSchedule>>, TError,{scheduleId: string}, TContext> => {
+
+const mutationKey = ['pauseSchedule'];
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+      
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof pauseSchedule>>, {scheduleId: string}> = (props) => {
+          const {scheduleId} = props ?? {};
+
+          return  pauseSchedule(scheduleId,requestOptions)
+        }
+
+        
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type PauseScheduleMutationResult = NonNullable<Awaited<ReturnType<typeof pauseSchedule>>>
+    
+    export type PauseScheduleMutationError = ErrorType<DefaultErrorResponse>
+
+    export const usePauseSchedule = <TError = ErrorType<DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof pauseSchedule>>, TError,{scheduleId: string}, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof pauseSchedule>>,
+        TError,
+        {scheduleId: string},
+        TContext
+      > => {
+
+      const mutationOptions = getPauseScheduleMutationOptions(options);
+
+      return useMutation(mutationOptions, queryClient);
+    }
+    
+export const resumeSchedule = (
+    scheduleId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<Schedule>(
+      {url: `/schedules/${scheduleId}/resume`, method: 'POST', signal
+    },
+      options);
+    }
+  
+
+
+export const getResumeScheduleMutationOptions = <TError = ErrorType<DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof resumeSchedule>>, TError,{scheduleId: string}, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof resumeSchedule>>, TError,{scheduleId: string}, TContext> => {
+
+const mutationKey = ['resumeSchedule'];
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+      
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof resumeSchedule>>, {scheduleId: string}> = (props) => {
+          const {scheduleId} = props ?? {};
+
+          return  resumeSchedule(scheduleId,requestOptions)
+        }
+
+        
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type ResumeScheduleMutationResult = NonNullable<Awaited<ReturnType<typeof resumeSchedule>>>
+    
+    export type ResumeScheduleMutationError = ErrorType<DefaultErrorResponse>
+
+    export const useResumeSchedule = <TError = ErrorType<DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof resumeSchedule>>, TError,{scheduleId: string}, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof resumeSchedule>>,
+        TError,
+        {scheduleId: string},
+        TContext
+      > => {
+
+      const mutationOptions = getResumeScheduleMutationOptions(options);
+
+      return useMutation(mutationOptions, queryClient);
+    }
+    
+/**
+ * @summary Price Pay now for a failed schedule. The quote is paid through POST /payments.
+ */
+export const quoteFailedRun = (
+    scheduleId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<Quote>(
+      {url: `/schedules/${scheduleId}/quotes`, method: 'POST', signal
+    },
+      options);
+    }
+  
+
+
+export const getQuoteFailedRunMutationOptions = <TError = ErrorType<DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof quoteFailedRun>>, TError,{scheduleId: string}, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof quoteFailedRun>>, TError,{scheduleId: string}, TContext> => {
+
+const mutationKey = ['quoteFailedRun'];
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+      
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof quoteFailedRun>>, {scheduleId: string}> = (props) => {
+          const {scheduleId} = props ?? {};
+
+          return  quoteFailedRun(scheduleId,requestOptions)
+        }
+
+        
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type QuoteFailedRunMutationResult = NonNullable<Awaited<ReturnType<typeof quoteFailedRun>>>
+    
+    export type QuoteFailedRunMutationError = ErrorType<DefaultErrorResponse>
+
+    /**
+ * @summary Price Pay now for a failed schedule. The quote is paid through POST /payments.
+ */
+export const useQuoteFailedRun = <TError = ErrorType<DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof quoteFailedRun>>, TError,{scheduleId: string}, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof quoteFailedRun>>,
+        TError,
+        {scheduleId: string},
+        TContext
+      > => {
+
+      const mutationOptions = getQuoteFailedRunMutationOptions(options);
+
+      return useMutation(mutationOptions, queryClient);
+    }
+    
+export const listScheduleRuns = (
+    scheduleId: string,
+    params?: ListScheduleRunsParams,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<ScheduleRunPage>(
+      {url: `/schedules/${scheduleId}/runs`, method: 'GET',
+        params, signal
+    },
+      options);
+    }
+  
+
+
+
+export const getListScheduleRunsQueryKey = (scheduleId?: string,
+    params?: ListScheduleRunsParams,) => {
+    return [
+    `/schedules/${scheduleId}/runs`, ...(params ? [params]: [])
+    ] as const;
+    }
+
+    
+export const getListScheduleRunsQueryOptions = <TData = Awaited<ReturnType<typeof listScheduleRuns>>, TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>>(scheduleId: string,
+    params?: ListScheduleRunsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listScheduleRuns>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListScheduleRunsQueryKey(scheduleId,params);
+
+  
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listScheduleRuns>>> = ({ signal }) => listScheduleRuns(scheduleId,params, requestOptions, signal);
+
+      
+
+      
+
+   return  { queryKey, queryFn, enabled: !!(scheduleId), ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listScheduleRuns>>, TError, TData> & { queryKey: DataTag<QueryKey, TData, TError> }
+}
+
+export type ListScheduleRunsQueryResult = NonNullable<Awaited<ReturnType<typeof listScheduleRuns>>>
+export type ListScheduleRunsQueryError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>
+
+
+export function useListScheduleRuns<TData = Awaited<ReturnType<typeof listScheduleRuns>>, TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>>(
+ scheduleId: string,
+    params: undefined |  ListScheduleRunsParams, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listScheduleRuns>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listScheduleRuns>>,
+          TError,
+          Awaited<ReturnType<typeof listScheduleRuns>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+export function useListScheduleRuns<TData = Awaited<ReturnType<typeof listScheduleRuns>>, TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>>(
+ scheduleId: string,
+    params?: ListScheduleRunsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listScheduleRuns>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listScheduleRuns>>,
+          TError,
+          Awaited<ReturnType<typeof listScheduleRuns>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+export function useListScheduleRuns<TData = Awaited<ReturnType<typeof listScheduleRuns>>, TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>>(
+ scheduleId: string,
+    params?: ListScheduleRunsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listScheduleRuns>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+
+export function useListScheduleRuns<TData = Awaited<ReturnType<typeof listScheduleRuns>>, TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>>(
+ scheduleId: string,
+    params?: ListScheduleRunsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listScheduleRuns>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient 
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> } {
+
+  const queryOptions = getListScheduleRunsQueryOptions(scheduleId,params,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> };
+
+  query.queryKey = queryOptions.queryKey ;
+
+  return query;
+}
+
+
+
+
+export const listAutoTopUps = (
+    
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<AutoTopUp[]>(
+      {url: `/auto-top-ups`, method: 'GET', signal
+    },
+      options);
+    }
+  
+
+
+
+export const getListAutoTopUpsQueryKey = () => {
+    return [
+    `/auto-top-ups`
+    ] as const;
+    }
+
+    
+export const getListAutoTopUpsQueryOptions = <TData = Awaited<ReturnType<typeof listAutoTopUps>>, TError = ErrorType<DefaultErrorResponse>>( options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listAutoTopUps>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListAutoTopUpsQueryKey();
+
+  
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listAutoTopUps>>> = ({ signal }) => listAutoTopUps(requestOptions, signal);
+
+      
+
+      
+
+   return  { queryKey, queryFn, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listAutoTopUps>>, TError, TData> & { queryKey: DataTag<QueryKey, TData, TError> }
+}
+
+export type ListAutoTopUpsQueryResult = NonNullable<Awaited<ReturnType<typeof listAutoTopUps>>>
+export type ListAutoTopUpsQueryError = ErrorType<DefaultErrorResponse>
+
+
+export function useListAutoTopUps<TData = Awaited<ReturnType<typeof listAutoTopUps>>, TError = ErrorType<DefaultErrorResponse>>(
+  options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listAutoTopUps>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listAutoTopUps>>,
+          TError,
+          Awaited<ReturnType<typeof listAutoTopUps>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+export function useListAutoTopUps<TData = Awaited<ReturnType<typeof listAutoTopUps>>, TError = ErrorType<DefaultErrorResponse>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listAutoTopUps>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listAutoTopUps>>,
+          TError,
+          Awaited<ReturnType<typeof listAutoTopUps>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+export function useListAutoTopUps<TData = Awaited<ReturnType<typeof listAutoTopUps>>, TError = ErrorType<DefaultErrorResponse>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listAutoTopUps>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+
+export function useListAutoTopUps<TData = Awaited<ReturnType<typeof listAutoTopUps>>, TError = ErrorType<DefaultErrorResponse>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listAutoTopUps>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient 
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> } {
+
+  const queryOptions = getListAutoTopUpsQueryOptions(options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> };
+
+  query.queryKey = queryOptions.queryKey ;
+
+  return query;
+}
+
+
+
+
+export const saveAutoTopUp = (
+    msisdn: string,
+    autoTopUpRequest: AutoTopUpRequest,
+ options?: SecondParameter<typeof sendRequest>,) => {
+      
+      
+      return sendRequest<void>(
+      {url: `/lines/${msisdn}/auto-top-up`, method: 'PUT',
+      headers: {'Content-Type': 'application/json', },
+      data: autoTopUpRequest
+    },
+      options);
+    }
+  
+
+
+export const getSaveAutoTopUpMutationOptions = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof saveAutoTopUp>>, TError,{msisdn: string;data: AutoTopUpRequest}, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof saveAutoTopUp>>, TError,{msisdn: string;data: AutoTopUpRequest}, TContext> => {
+
+const mutationKey = ['saveAutoTopUp'];
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+      
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof saveAutoTopUp>>, {msisdn: string;data: AutoTopUpRequest}> = (props) => {
+          const {msisdn,data} = props ?? {};
+
+          return  saveAutoTopUp(msisdn,data,requestOptions)
+        }
+
+        
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type SaveAutoTopUpMutationResult = NonNullable<Awaited<ReturnType<typeof saveAutoTopUp>>>
+    export type SaveAutoTopUpMutationBody = AutoTopUpRequest
+    export type SaveAutoTopUpMutationError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>
+
+    export const useSaveAutoTopUp = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof saveAutoTopUp>>, TError,{msisdn: string;data: AutoTopUpRequest}, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof saveAutoTopUp>>,
+        TError,
+        {msisdn: string;data: AutoTopUpRequest},
+        TContext
+      > => {
+
+      const mutationOptions = getSaveAutoTopUpMutationOptions(options);
+
+      return useMutation(mutationOptions, queryClient);
+    }
+    
+export const deleteAutoTopUp = (
+    msisdn: string,
+ options?: SecondParameter<typeof sendRequest>,) => {
+      
+      
+      return sendRequest<void>(
+      {url: `/lines/${msisdn}/auto-top-up`, method: 'DELETE'
+    },
+      options);
+    }
+  
+
+
+export const getDeleteAutoTopUpMutationOptions = <TError = ErrorType<DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof deleteAutoTopUp>>, TError,{msisdn: string}, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof deleteAutoTopUp>>, TError,{msisdn: string}, TContext> => {
+
+const mutationKey = ['deleteAutoTopUp'];
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+      
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof deleteAutoTopUp>>, {msisdn: string}> = (props) => {
+          const {msisdn} = props ?? {};
+
+          return  deleteAutoTopUp(msisdn,requestOptions)
+        }
+
+        
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type DeleteAutoTopUpMutationResult = NonNullable<Awaited<ReturnType<typeof deleteAutoTopUp>>>
+    
+    export type DeleteAutoTopUpMutationError = ErrorType<DefaultErrorResponse>
+
+    export const useDeleteAutoTopUp = <TError = ErrorType<DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof deleteAutoTopUp>>, TError,{msisdn: string}, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof deleteAutoTopUp>>,
+        TError,
+        {msisdn: string},
+        TContext
+      > => {
+
+      const mutationOptions = getDeleteAutoTopUpMutationOptions(options);
+
+      return useMutation(mutationOptions, queryClient);
+    }
+    
+export const listTemplates = (
+    
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<Template[]>(
+      {url: `/templates`, method: 'GET', signal
+    },
+      options);
+    }
+  
+
+
+
+export const getListTemplatesQueryKey = () => {
+    return [
+    `/templates`
+    ] as const;
+    }
+
+    
+export const getListTemplatesQueryOptions = <TData = Awaited<ReturnType<typeof listTemplates>>, TError = ErrorType<DefaultErrorResponse>>( options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listTemplates>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListTemplatesQueryKey();
+
+  
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listTemplates>>> = ({ signal }) => listTemplates(requestOptions, signal);
+
+      
+
+      
+
+   return  { queryKey, queryFn, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listTemplates>>, TError, TData> & { queryKey: DataTag<QueryKey, TData, TError> }
+}
+
+export type ListTemplatesQueryResult = NonNullable<Awaited<ReturnType<typeof listTemplates>>>
+export type ListTemplatesQueryError = ErrorType<DefaultErrorResponse>
+
+
+export function useListTemplates<TData = Awaited<ReturnType<typeof listTemplates>>, TError = ErrorType<DefaultErrorResponse>>(
+  options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listTemplates>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listTemplates>>,
+          TError,
+          Awaited<ReturnType<typeof listTemplates>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+export function useListTemplates<TData = Awaited<ReturnType<typeof listTemplates>>, TError = ErrorType<DefaultErrorResponse>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listTemplates>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listTemplates>>,
+          TError,
+          Awaited<ReturnType<typeof listTemplates>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+export function useListTemplates<TData = Awaited<ReturnType<typeof listTemplates>>, TError = ErrorType<DefaultErrorResponse>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listTemplates>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+
+export function useListTemplates<TData = Awaited<ReturnType<typeof listTemplates>>, TError = ErrorType<DefaultErrorResponse>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listTemplates>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient 
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> } {
+
+  const queryOptions = getListTemplatesQueryOptions(options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> };
+
+  query.queryKey = queryOptions.queryKey ;
+
+  return query;
+}
+
+
+
+
+/**
+ * @summary Create a template, or update the one that has this destination.
+ */
+export const saveTemplate = (
+    templateRequest: TemplateRequest,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<Template>(
+      {url: `/templates`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: templateRequest, signal
+    },
+      options);
+    }
+  
+
+
+export const getSaveTemplateMutationOptions = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof saveTemplate>>, TError,{data: TemplateRequest}, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof saveTemplate>>, TError,{data: TemplateRequest}, TContext> => {
+
+const mutationKey = ['saveTemplate'];
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+      
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof saveTemplate>>, {data: TemplateRequest}> = (props) => {
+          const {data} = props ?? {};
+
+          return  saveTemplate(data,requestOptions)
+        }
+
+        
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type SaveTemplateMutationResult = NonNullable<Awaited<ReturnType<typeof saveTemplate>>>
+    export type SaveTemplateMutationBody = TemplateRequest
+    export type SaveTemplateMutationError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>
+
+    /**
+ * @summary Create a template, or update the one that has this destination.
+ */
+export const useSaveTemplate = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof saveTemplate>>, TError,{data: TemplateRequest}, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof saveTemplate>>,
+        TError,
+        {data: TemplateRequest},
+        TContext
+      > => {
+
+      const mutationOptions = getSaveTemplateMutationOptions(options);
+
+      return useMutation(mutationOptions, queryClient);
+    }
+    
+export const updateTemplate = (
+    templateId: string,
+    templateRequest: TemplateRequest,
+ options?: SecondParameter<typeof sendRequest>,) => {
+      
+      
+      return sendRequest<Template>(
+      {url: `/templates/${templateId}`, method: 'PUT',
+      headers: {'Content-Type': 'application/json', },
+      data: templateRequest
+    },
+      options);
+    }
+  
+
+
+export const getUpdateTemplateMutationOptions = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof updateTemplate>>, TError,{templateId: string;data: TemplateRequest}, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof updateTemplate>>, TError,{templateId: string;data: TemplateRequest}, TContext> => {
+
+const mutationKey = ['updateTemplate'];
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+      
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof updateTemplate>>, {templateId: string;data: TemplateRequest}> = (props) => {
+          const {templateId,data} = props ?? {};
+
+          return  updateTemplate(templateId,data,requestOptions)
+        }
+
+        
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type UpdateTemplateMutationResult = NonNullable<Awaited<ReturnType<typeof updateTemplate>>>
+    export type UpdateTemplateMutationBody = TemplateRequest
+    export type UpdateTemplateMutationError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>
+
+    export const useUpdateTemplate = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof updateTemplate>>, TError,{templateId: string;data: TemplateRequest}, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof updateTemplate>>,
+        TError,
+        {templateId: string;data: TemplateRequest},
+        TContext
+      > => {
+
+      const mutationOptions = getUpdateTemplateMutationOptions(options);
+
+      return useMutation(mutationOptions, queryClient);
+    }
+    
+export const deleteTemplate = (
+    templateId: string,
+ options?: SecondParameter<typeof sendRequest>,) => {
+      
+      
+      return sendRequest<void>(
+      {url: `/templates/${templateId}`, method: 'DELETE'
+    },
+      options);
+    }
+  
+
+
+export const getDeleteTemplateMutationOptions = <TError = ErrorType<DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof deleteTemplate>>, TError,{templateId: string}, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof deleteTemplate>>, TError,{templateId: string}, TContext> => {
+
+const mutationKey = ['deleteTemplate'];
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+      
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof deleteTemplate>>, {templateId: string}> = (props) => {
+          const {templateId} = props ?? {};
+
+          return  deleteTemplate(templateId,requestOptions)
+        }
+
+        
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type DeleteTemplateMutationResult = NonNullable<Awaited<ReturnType<typeof deleteTemplate>>>
+    
+    export type DeleteTemplateMutationError = ErrorType<DefaultErrorResponse>
+
+    export const useDeleteTemplate = <TError = ErrorType<DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof deleteTemplate>>, TError,{templateId: string}, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof deleteTemplate>>,
+        TError,
+        {templateId: string},
+        TContext
+      > => {
+
+      const mutationOptions = getDeleteTemplateMutationOptions(options);
 
       return useMutation(mutationOptions, queryClient);
     }

@@ -16,6 +16,7 @@ from dev.simulator import (
     refunds,
     rewards,
     sms,
+    support,
     usage,
 )
 
@@ -27,6 +28,7 @@ BLUEPRINTS = [
     providers.gateway_blueprint,
     sms.gateway_blueprint,
     sms.inbox_blueprint,
+    support.blueprint,
     *cards.BLUEPRINTS,
     *fines.BLUEPRINTS,
     *mail.BLUEPRINTS,
