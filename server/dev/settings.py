@@ -33,6 +33,7 @@ def create_dev_settings(simulator_url: str) -> Settings:
         sms_url=f"{simulator_url}/cgi-bin/sendsms",
         sms_username="navo",
         sms_password="development",
+        push_url=f"{simulator_url}/gorush",
         billing_url=f"{simulator_url}/billing",
         billing_token="development",
         billers_url=f"{simulator_url}/billers",

@@ -23,6 +23,8 @@ class Settings(BaseSettings):
     sms_username: str
     sms_password: str
     sms_sender: str = "Navo"
+    push_url: str
+    push_ios_topic: str = "tj.telecomsuper.navo"
     billing_url: str
     billing_token: str
     billers_url: str

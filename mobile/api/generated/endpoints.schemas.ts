@@ -379,6 +379,7 @@ export interface Home {
   line: Line;
   packages: Package[];
   wallet: Wallet;
+  unreadNotificationCount: number;
 }
 
 export interface PackageList {
@@ -386,6 +387,38 @@ export interface PackageList {
   items: Package[];
   updatedAt: string;
   isStale: boolean;
+}
+
+export interface PushToken {
+  /**
+   * @minLength 1
+   * @maxLength 1024
+   */
+  token: string;
+}
+
+export type NotificationReadAt = string | null;
+
+export interface Notification {
+  id: string;
+  type: string;
+  title: string;
+  body: string;
+  route: string;
+  createdAt: string;
+  readAt: NotificationReadAt;
+}
+
+export type NotificationPageNextCursor = string | null;
+
+export interface NotificationPage {
+  nextCursor: NotificationPageNextCursor;
+  items: Notification[];
+}
+
+export interface NotificationReadRequest {
+  /** Defaults to every notification. */
+  notificationId?: string;
 }
 
 export interface QuoteRequest {
@@ -471,6 +504,36 @@ export interface QuoteCancellation {
 export interface PaymentRequest {
   quoteId: string;
   otp?: string;
+}
+
+export type ProfileName = string | null;
+
+export type ProfileEmail = string | null;
+
+export interface Profile {
+  name: ProfileName;
+  email: ProfileEmail;
+  language: string;
+}
+
+export type ProfileChangeLanguage = typeof ProfileChangeLanguage[keyof typeof ProfileChangeLanguage];
+
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const ProfileChangeLanguage = {
+  en: 'en',
+  ru: 'ru',
+  tg: 'tg',
+} as const;
+
+export interface ProfileChange {
+  /**
+   * Empty clears it.
+   * @minLength 0
+   * @maxLength 60
+   */
+  name?: string;
+  language?: ProfileChangeLanguage;
 }
 
 export type ProviderFieldInputType = typeof ProviderFieldInputType[keyof typeof ProviderFieldInputType];
@@ -751,6 +814,78 @@ export interface TemplateRequest {
   amount: TemplateRequestAmount;
 }
 
+export interface UsageTotals {
+  callSeconds: number;
+  smsCount: number;
+  dataKilobytes: number;
+  charge: string;
+}
+
+export type UsageRecordType = typeof UsageRecordType[keyof typeof UsageRecordType];
+
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const UsageRecordType = {
+  call: 'call',
+  sms: 'sms',
+  data: 'data',
+} as const;
+
+export type UsageRecordDirection = typeof UsageRecordDirection[keyof typeof UsageRecordDirection];
+
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const UsageRecordDirection = {
+  in: 'in',
+  out: 'out',
+} as const;
+
+export interface UsageRecord {
+  id: string;
+  at: string;
+  type: UsageRecordType;
+  direction: UsageRecordDirection;
+  destination: string;
+  /** Seconds of a call, a count of SMS, or kilobytes of data. */
+  volume: number;
+  charge: string;
+}
+
+export interface Usage {
+  msisdn: string;
+  from: string;
+  to: string;
+  totals: UsageTotals;
+  items: UsageRecord[];
+}
+
+export type PackageForecastType = typeof PackageForecastType[keyof typeof PackageForecastType];
+
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const PackageForecastType = {
+  data: 'data',
+  voice: 'voice',
+  sms: 'sms',
+} as const;
+
+/**
+ * Null if it lasts until expiry.
+ */
+export type PackageForecastRunsOutAt = string | null;
+
+export interface PackageForecast {
+  type: PackageForecastType;
+  /** In the package's unit. */
+  dailyUsage: number;
+  /** Null if it lasts until expiry. */
+  runsOutAt: PackageForecastRunsOutAt;
+}
+
+export interface Forecast {
+  items: PackageForecast[];
+}
+
 export interface MessageRequest {
   /**
    * @minLength 1
@@ -885,6 +1020,10 @@ export type GetHomeParams = {
 msisdn?: string;
 };
 
+export type ListNotificationsParams = {
+cursor?: string;
+};
+
 export type SubmitPaymentHeaders = {
 /**
  * @minLength 1
@@ -895,5 +1034,20 @@ export type SubmitPaymentHeaders = {
 
 export type ListScheduleRunsParams = {
 cursor?: string;
+};
+
+export type GetUsageParams = {
+/**
+ * Defaults to the primary line.
+ */
+msisdn?: string;
+/**
+ * Defaults to 72 h ago.
+ */
+from?: string;
+/**
+ * Defaults to now.
+ */
+to?: string;
 };
 

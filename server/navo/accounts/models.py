@@ -12,6 +12,8 @@ class Account(Model):
 
     id: Mapped[UuidPrimaryKey]
     name: Mapped[str | None]
+    # Set only once its owner has entered the code that was mailed to it.
+    email: Mapped[str | None]
     language: Mapped[str]
     created_at: Mapped[CreationTime]
 
@@ -28,6 +30,8 @@ class Device(Model):
     platform: Mapped[str]
     name: Mapped[str]
     push_token: Mapped[str | None] = mapped_column(index=True)
+    # The session that registered the token, and with which it ends.
+    push_session_id: Mapped[uuid.UUID | None] = mapped_column(index=True)
     last_seen: Mapped[CreationTime]
 
 

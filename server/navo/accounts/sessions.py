@@ -89,10 +89,13 @@ def refresh_tokens(refresh_token: str) -> Tokens:
 def revoke_sessions(*conditions: ColumnElement[bool]) -> None:
     """End the matching sessions with their push tokens and sockets, and commit."""
     revoked_rows = db.session.execute(
-        delete(Session).where(*conditions).returning(Session.device_id, Session.socket_id)
+        delete(Session).where(*conditions).returning(Session.id, Session.socket_id)
     ).all()
-    device_ids = [row.device_id for row in revoked_rows]
-    db.session.execute(update(Device).where(Device.id.in_(device_ids)).values(push_token=None))
+    db.session.execute(
+        update(Device)
+        .where(Device.push_session_id.in_([row.id for row in revoked_rows]))
+        .values(push_token=None, push_session_id=None)
+    )
     db.session.commit()
     for row in revoked_rows:
         if row.socket_id:

@@ -1,6 +1,6 @@
-"""The operator's billing system: subscribers, packages and phone balances."""
+"""The operator's billing system: subscribers, packages, usage and phone balances."""
 
-from datetime import date
+from datetime import date, datetime
 from decimal import Decimal
 from typing import Any, Literal
 
@@ -37,6 +37,18 @@ class Subscriber(GatewayPayload):
     packages: list[Package]
 
 
+class UsageRecord(GatewayPayload):
+    id: str
+    at: AwareDatetime
+    type: Literal["call", "sms", "data"]
+    direction: Literal["in", "out"]
+    # The other party's number, also of an incoming record; the access point of a data session.
+    destination: str
+    # A call's duration in seconds (0 if it was not answered), a count of SMS, or kilobytes.
+    volume: int
+    charge: Decimal
+
+
 def call_billing(method: str, path: str, **options: Any) -> JsonObject:
     settings = get_settings()
     url = settings.billing_url + path
@@ -53,6 +65,12 @@ def fetch_subscriber(msisdn: str) -> Subscriber | None:
         if error.reason == "subscriber_not_found":
             return None
         raise
+
+
+def fetch_usage_records(subscriber_id: str, start: datetime, end: datetime) -> list[UsageRecord]:
+    parameters = {"from": start.isoformat(), "to": end.isoformat()}
+    body = call_billing("GET", f"/subscribers/{subscriber_id}/usage", params=parameters)
+    return [UsageRecord.model_validate(record) for record in body["records"]]
 
 
 def debit_balance(subscriber_id: str, amount: Decimal, reference: str) -> None:

@@ -4,6 +4,7 @@ from navo.home.schemas import HomeQuerySchema, HomeSchema
 from navo.ledger.service import get_wallet
 from navo.lines.service import get_line, get_primary_line
 from navo.lines.snapshots import load_line_state
+from navo.notifications.service import count_unread_notifications
 
 blueprint = create_user_blueprint("home")
 
@@ -20,4 +21,5 @@ def get_home(msisdn: str | None = None) -> JsonObject:
         "line": state,
         "packages": state.subscriber.packages,
         "wallet": get_wallet(account.id),
+        "unread_notification_count": count_unread_notifications(account.id),
     }

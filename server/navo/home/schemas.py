@@ -13,3 +13,4 @@ class HomeSchema(ApiSchema):
     line = fields.Nested(LineSchema, required=True)
     packages = fields.List(fields.Nested(PackageSchema), required=True)
     wallet = fields.Nested(WalletSchema, required=True)
+    unread_notification_count = fields.Integer(required=True)

@@ -12,6 +12,7 @@ class Notification(Model):
     __table_args__ = (
         Index(None, "account_id", "created_at", "id"),
         Index("ix_notifications_unsent", "created_at", postgresql_where=text("sent_at IS NULL")),
+        Index("ix_notifications_unread", "account_id", postgresql_where=text("read_at IS NULL")),
     )
 
     id: Mapped[UuidPrimaryKey]
@@ -21,6 +22,9 @@ class Notification(Model):
     body: Mapped[LocalizedText]
     # The app route that a tap opens, such as /transactions/<id>.
     route: Mapped[str]
+    # The session that caused the notification, whose device gets no push.
+    excluded_session_id: Mapped[uuid.UUID | None]
     created_at: Mapped[CreationTime]
+    next_attempt_at: Mapped[datetime | None]
     sent_at: Mapped[datetime | None]
     read_at: Mapped[datetime | None]
