@@ -43,8 +43,10 @@ def create_app(settings: Settings) -> Flask:
             "connect_args": {"options": "-c timezone=UTC", "connect_timeout": 5},
         },
         RATELIMIT_STORAGE_URI=settings.redis_url,
-        RATELIMIT_STORAGE_OPTIONS=REDIS_OPTIONS,
-        RATELIMIT_KEY_PREFIX=settings.redis_namespace,
+        RATELIMIT_STORAGE_OPTIONS={
+            **REDIS_OPTIONS,
+            "key_prefix": f"{settings.redis_namespace}:limits",
+        },
         RATELIMIT_IN_MEMORY_FALLBACK_ENABLED=True,
     )
     register_request_logging(app)
