@@ -2,7 +2,7 @@
 
 from decimal import ROUND_DOWN, ROUND_HALF_UP, Decimal
 
-from babel.numbers import format_decimal
+from babel.numbers import format_decimal, get_currency_precision
 
 from navo.localization import get_language
 from navo.market import CURRENCY
@@ -19,6 +19,12 @@ def calculate_fee(amount: Decimal, fixed_fee: Decimal, fee_percent: Decimal) -> 
 
 def calculate_cashback(amount: Decimal, cashback_percent: Decimal) -> Decimal:
     return (amount * cashback_percent / 100).quantize(MINOR_UNIT, ROUND_DOWN)
+
+
+def convert_amount(amount: Decimal, rate: Decimal, currency: str) -> Decimal:
+    """Convert `amount` at `rate`, rounded to the number of decimals that `currency` has."""
+    minor_unit = Decimal(10) ** -get_currency_precision(currency)
+    return (amount * rate).quantize(minor_unit, ROUND_HALF_UP)
 
 
 def format_money(amount: Decimal) -> str:

@@ -24,8 +24,12 @@ import type {
   AccountLookupRequest,
   AutoTopUp,
   AutoTopUpRequest,
+  Card,
+  CardConfirmation,
+  CardTokenRequest,
   ChatMessage,
   DefaultErrorResponse,
+  FineSearch,
   Forecast,
   GetCashbackHistoryParams,
   GetHistoryParams,
@@ -37,6 +41,8 @@ import type {
   ListNotificationsParams,
   ListScheduleRunsParams,
   ListThreadMessagesParams,
+  MerchantBill,
+  MerchantLookupRequest,
   MessageDraft,
   NotificationPage,
   NotificationReadRequest,
@@ -45,6 +51,9 @@ import type {
   PackageList,
   PaymentRequest,
   PhotoFile,
+  PinChange,
+  PinRequest,
+  PinStatus,
   Profile,
   ProfileChange,
   Provider,
@@ -54,23 +63,32 @@ import type {
   QuoteCancellation,
   QuoteRequest,
   Readiness,
+  RecentRecipient,
+  Recipient,
+  RecipientLookupRequest,
   RefreshRequest,
+  Refund,
+  RefundRequest,
   Schedule,
   ScheduleRequest,
   ScheduleRunPage,
   ScheduleTerms,
+  SearchFinesParams,
   Statement,
   SubmitPaymentHeaders,
+  SubmitTransferHeaders,
   Template,
   TemplateRequest,
   ThreadHistory,
   Tokens,
   Transaction,
   TransactionPage,
+  TransferRequest,
   UnprocessableEntityResponse,
   UploadChatPhotoParams,
   UploadedPhoto,
   Usage,
+  Vehicle,
   VerifyRequest,
   WaitingThread
 } from './endpoints.schemas';
@@ -313,6 +331,336 @@ const {mutation: mutationOptions, request: requestOptions} = options ?
       > => {
 
       const mutationOptions = getEndSessionMutationOptions(options);
+
+      return useMutation(mutationOptions, queryClient);
+    }
+    
+/**
+ * @summary Exchange a card number for a token. It can be charged only after `confirmCard`.
+ */
+export const createCardToken = (
+    cardTokenRequest: CardTokenRequest,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<Card>(
+      {url: `/card-tokens`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: cardTokenRequest, signal
+    },
+      options);
+    }
+  
+
+
+export const getCreateCardTokenMutationOptions = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof createCardToken>>, TError,{data: CardTokenRequest}, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof createCardToken>>, TError,{data: CardTokenRequest}, TContext> => {
+
+const mutationKey = ['createCardToken'];
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+      
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof createCardToken>>, {data: CardTokenRequest}> = (props) => {
+          const {data} = props ?? {};
+
+          return  createCardToken(data,requestOptions)
+        }
+
+        
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type CreateCardTokenMutationResult = NonNullable<Awaited<ReturnType<typeof createCardToken>>>
+    export type CreateCardTokenMutationBody = CardTokenRequest
+    export type CreateCardTokenMutationError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>
+
+    /**
+ * @summary Exchange a card number for a token. It can be charged only after `confirmCard`.
+ */
+export const useCreateCardToken = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof createCardToken>>, TError,{data: CardTokenRequest}, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof createCardToken>>,
+        TError,
+        {data: CardTokenRequest},
+        TContext
+      > => {
+
+      const mutationOptions = getCreateCardTokenMutationOptions(options);
+
+      return useMutation(mutationOptions, queryClient);
+    }
+    
+/**
+ * @summary Ask the issuer to send its confirmation code to the cardholder.
+ */
+export const requestCardOtp = (
+    cardId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<OtpChallenge>(
+      {url: `/cards/${cardId}/otp`, method: 'POST', signal
+    },
+      options);
+    }
+  
+
+
+export const getRequestCardOtpMutationOptions = <TError = ErrorType<DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof requestCardOtp>>, TError,{cardId: string}, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof requestCardOtp>>, TError,{cardId: string}, TContext> => {
+
+const mutationKey = ['requestCardOtp'];
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+      
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof requestCardOtp>>, {cardId: string}> = (props) => {
+          const {cardId} = props ?? {};
+
+          return  requestCardOtp(cardId,requestOptions)
+        }
+
+        
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type RequestCardOtpMutationResult = NonNullable<Awaited<ReturnType<typeof requestCardOtp>>>
+    
+    export type RequestCardOtpMutationError = ErrorType<DefaultErrorResponse>
+
+    /**
+ * @summary Ask the issuer to send its confirmation code to the cardholder.
+ */
+export const useRequestCardOtp = <TError = ErrorType<DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof requestCardOtp>>, TError,{cardId: string}, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof requestCardOtp>>,
+        TError,
+        {cardId: string},
+        TContext
+      > => {
+
+      const mutationOptions = getRequestCardOtpMutationOptions(options);
+
+      return useMutation(mutationOptions, queryClient);
+    }
+    
+export const confirmCard = (
+    cardId: string,
+    cardConfirmation: CardConfirmation,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<Card>(
+      {url: `/cards/${cardId}/confirm`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: cardConfirmation, signal
+    },
+      options);
+    }
+  
+
+
+export const getConfirmCardMutationOptions = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof confirmCard>>, TError,{cardId: string;data: CardConfirmation}, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof confirmCard>>, TError,{cardId: string;data: CardConfirmation}, TContext> => {
+
+const mutationKey = ['confirmCard'];
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+      
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof confirmCard>>, {cardId: string;data: CardConfirmation}> = (props) => {
+          const {cardId,data} = props ?? {};
+
+          return  confirmCard(cardId,data,requestOptions)
+        }
+
+        
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type ConfirmCardMutationResult = NonNullable<Awaited<ReturnType<typeof confirmCard>>>
+    export type ConfirmCardMutationBody = CardConfirmation
+    export type ConfirmCardMutationError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>
+
+    export const useConfirmCard = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof confirmCard>>, TError,{cardId: string;data: CardConfirmation}, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof confirmCard>>,
+        TError,
+        {cardId: string;data: CardConfirmation},
+        TContext
+      > => {
+
+      const mutationOptions = getConfirmCardMutationOptions(options);
+
+      return useMutation(mutationOptions, queryClient);
+    }
+    
+export const listCards = (
+    
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<Card[]>(
+      {url: `/cards`, method: 'GET', signal
+    },
+      options);
+    }
+  
+
+
+
+export const getListCardsQueryKey = () => {
+    return [
+    `/cards`
+    ] as const;
+    }
+
+    
+export const getListCardsQueryOptions = <TData = Awaited<ReturnType<typeof listCards>>, TError = ErrorType<DefaultErrorResponse>>( options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listCards>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListCardsQueryKey();
+
+  
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listCards>>> = ({ signal }) => listCards(requestOptions, signal);
+
+      
+
+      
+
+   return  { queryKey, queryFn, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listCards>>, TError, TData> & { queryKey: DataTag<QueryKey, TData, TError> }
+}
+
+export type ListCardsQueryResult = NonNullable<Awaited<ReturnType<typeof listCards>>>
+export type ListCardsQueryError = ErrorType<DefaultErrorResponse>
+
+
+export function useListCards<TData = Awaited<ReturnType<typeof listCards>>, TError = ErrorType<DefaultErrorResponse>>(
+  options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listCards>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listCards>>,
+          TError,
+          Awaited<ReturnType<typeof listCards>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+export function useListCards<TData = Awaited<ReturnType<typeof listCards>>, TError = ErrorType<DefaultErrorResponse>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listCards>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listCards>>,
+          TError,
+          Awaited<ReturnType<typeof listCards>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+export function useListCards<TData = Awaited<ReturnType<typeof listCards>>, TError = ErrorType<DefaultErrorResponse>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listCards>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+
+export function useListCards<TData = Awaited<ReturnType<typeof listCards>>, TError = ErrorType<DefaultErrorResponse>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listCards>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient 
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> } {
+
+  const queryOptions = getListCardsQueryOptions(options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> };
+
+  query.queryKey = queryOptions.queryKey ;
+
+  return query;
+}
+
+
+
+
+export const removeCard = (
+    cardId: string,
+ options?: SecondParameter<typeof sendRequest>,) => {
+      
+      
+      return sendRequest<void>(
+      {url: `/cards/${cardId}`, method: 'DELETE'
+    },
+      options);
+    }
+  
+
+
+export const getRemoveCardMutationOptions = <TError = ErrorType<DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof removeCard>>, TError,{cardId: string}, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof removeCard>>, TError,{cardId: string}, TContext> => {
+
+const mutationKey = ['removeCard'];
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+      
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof removeCard>>, {cardId: string}> = (props) => {
+          const {cardId} = props ?? {};
+
+          return  removeCard(cardId,requestOptions)
+        }
+
+        
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type RemoveCardMutationResult = NonNullable<Awaited<ReturnType<typeof removeCard>>>
+    
+    export type RemoveCardMutationError = ErrorType<DefaultErrorResponse>
+
+    export const useRemoveCard = <TError = ErrorType<DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof removeCard>>, TError,{cardId: string}, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof removeCard>>,
+        TError,
+        {cardId: string},
+        TContext
+      > => {
+
+      const mutationOptions = getRemoveCardMutationOptions(options);
 
       return useMutation(mutationOptions, queryClient);
     }
@@ -925,6 +1273,207 @@ export function useGetChatPhoto<TData = Awaited<ReturnType<typeof getChatPhoto>>
 
 
 
+export const listVehicles = (
+    
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<Vehicle[]>(
+      {url: `/vehicles`, method: 'GET', signal
+    },
+      options);
+    }
+  
+
+
+
+export const getListVehiclesQueryKey = () => {
+    return [
+    `/vehicles`
+    ] as const;
+    }
+
+    
+export const getListVehiclesQueryOptions = <TData = Awaited<ReturnType<typeof listVehicles>>, TError = ErrorType<DefaultErrorResponse>>( options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listVehicles>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListVehiclesQueryKey();
+
+  
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listVehicles>>> = ({ signal }) => listVehicles(requestOptions, signal);
+
+      
+
+      
+
+   return  { queryKey, queryFn, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listVehicles>>, TError, TData> & { queryKey: DataTag<QueryKey, TData, TError> }
+}
+
+export type ListVehiclesQueryResult = NonNullable<Awaited<ReturnType<typeof listVehicles>>>
+export type ListVehiclesQueryError = ErrorType<DefaultErrorResponse>
+
+
+export function useListVehicles<TData = Awaited<ReturnType<typeof listVehicles>>, TError = ErrorType<DefaultErrorResponse>>(
+  options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listVehicles>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listVehicles>>,
+          TError,
+          Awaited<ReturnType<typeof listVehicles>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+export function useListVehicles<TData = Awaited<ReturnType<typeof listVehicles>>, TError = ErrorType<DefaultErrorResponse>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listVehicles>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listVehicles>>,
+          TError,
+          Awaited<ReturnType<typeof listVehicles>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+export function useListVehicles<TData = Awaited<ReturnType<typeof listVehicles>>, TError = ErrorType<DefaultErrorResponse>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listVehicles>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+
+export function useListVehicles<TData = Awaited<ReturnType<typeof listVehicles>>, TError = ErrorType<DefaultErrorResponse>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listVehicles>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient 
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> } {
+
+  const queryOptions = getListVehiclesQueryOptions(options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> };
+
+  query.queryKey = queryOptions.queryKey ;
+
+  return query;
+}
+
+
+
+
+export const saveVehicle = (
+    vehicle: Vehicle,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<void>(
+      {url: `/vehicles`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: vehicle, signal
+    },
+      options);
+    }
+  
+
+
+export const getSaveVehicleMutationOptions = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof saveVehicle>>, TError,{data: Vehicle}, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof saveVehicle>>, TError,{data: Vehicle}, TContext> => {
+
+const mutationKey = ['saveVehicle'];
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+      
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof saveVehicle>>, {data: Vehicle}> = (props) => {
+          const {data} = props ?? {};
+
+          return  saveVehicle(data,requestOptions)
+        }
+
+        
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type SaveVehicleMutationResult = NonNullable<Awaited<ReturnType<typeof saveVehicle>>>
+    export type SaveVehicleMutationBody = Vehicle
+    export type SaveVehicleMutationError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>
+
+    export const useSaveVehicle = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof saveVehicle>>, TError,{data: Vehicle}, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof saveVehicle>>,
+        TError,
+        {data: Vehicle},
+        TContext
+      > => {
+
+      const mutationOptions = getSaveVehicleMutationOptions(options);
+
+      return useMutation(mutationOptions, queryClient);
+    }
+    
+export const removeVehicle = (
+    number: string,
+ options?: SecondParameter<typeof sendRequest>,) => {
+      
+      
+      return sendRequest<void>(
+      {url: `/vehicles/${number}`, method: 'DELETE'
+    },
+      options);
+    }
+  
+
+
+export const getRemoveVehicleMutationOptions = <TError = ErrorType<DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof removeVehicle>>, TError,{number: string}, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof removeVehicle>>, TError,{number: string}, TContext> => {
+
+const mutationKey = ['removeVehicle'];
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+      
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof removeVehicle>>, {number: string}> = (props) => {
+          const {number} = props ?? {};
+
+          return  removeVehicle(number,requestOptions)
+        }
+
+        
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type RemoveVehicleMutationResult = NonNullable<Awaited<ReturnType<typeof removeVehicle>>>
+    
+    export type RemoveVehicleMutationError = ErrorType<DefaultErrorResponse>
+
+    export const useRemoveVehicle = <TError = ErrorType<DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof removeVehicle>>, TError,{number: string}, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof removeVehicle>>,
+        TError,
+        {number: string},
+        TContext
+      > => {
+
+      const mutationOptions = getRemoveVehicleMutationOptions(options);
+
+      return useMutation(mutationOptions, queryClient);
+    }
+    
 /**
  * @summary Answer while the process runs.
  */
@@ -1561,6 +2110,65 @@ export function useListPackages<TData = Awaited<ReturnType<typeof listPackages>>
 
 
 
+export const lookUpMerchant = (
+    merchantLookupRequest: MerchantLookupRequest,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<MerchantBill>(
+      {url: `/merchants/lookup`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: merchantLookupRequest, signal
+    },
+      options);
+    }
+  
+
+
+export const getLookUpMerchantMutationOptions = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof lookUpMerchant>>, TError,{data: MerchantLookupRequest}, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof lookUpMerchant>>, TError,{data: MerchantLookupRequest}, TContext> => {
+
+const mutationKey = ['lookUpMerchant'];
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+      
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof lookUpMerchant>>, {data: MerchantLookupRequest}> = (props) => {
+          const {data} = props ?? {};
+
+          return  lookUpMerchant(data,requestOptions)
+        }
+
+        
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type LookUpMerchantMutationResult = NonNullable<Awaited<ReturnType<typeof lookUpMerchant>>>
+    export type LookUpMerchantMutationBody = MerchantLookupRequest
+    export type LookUpMerchantMutationError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>
+
+    export const useLookUpMerchant = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof lookUpMerchant>>, TError,{data: MerchantLookupRequest}, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof lookUpMerchant>>,
+        TError,
+        {data: MerchantLookupRequest},
+        TContext
+      > => {
+
+      const mutationOptions = getLookUpMerchantMutationOptions(options);
+
+      return useMutation(mutationOptions, queryClient);
+    }
+    
 /**
  * @summary Store the device's APNs or FCM token until this session ends.
  */
@@ -1771,6 +2379,71 @@ const {mutation: mutationOptions, request: requestOptions} = options ?
       return useMutation(mutationOptions, queryClient);
     }
     
+/**
+ * @summary Reverse the transaction that was delivered under `reference`.
+ */
+export const reportRefund = (
+    refundRequest: RefundRequest,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<Refund>(
+      {url: `/operator/refunds`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: refundRequest, signal
+    },
+      options);
+    }
+  
+
+
+export const getReportRefundMutationOptions = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof reportRefund>>, TError,{data: RefundRequest}, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof reportRefund>>, TError,{data: RefundRequest}, TContext> => {
+
+const mutationKey = ['reportRefund'];
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+      
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof reportRefund>>, {data: RefundRequest}> = (props) => {
+          const {data} = props ?? {};
+
+          return  reportRefund(data,requestOptions)
+        }
+
+        
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type ReportRefundMutationResult = NonNullable<Awaited<ReturnType<typeof reportRefund>>>
+    export type ReportRefundMutationBody = RefundRequest
+    export type ReportRefundMutationError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>
+
+    /**
+ * @summary Reverse the transaction that was delivered under `reference`.
+ */
+export const useReportRefund = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof reportRefund>>, TError,{data: RefundRequest}, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof reportRefund>>,
+        TError,
+        {data: RefundRequest},
+        TContext
+      > => {
+
+      const mutationOptions = getReportRefundMutationOptions(options);
+
+      return useMutation(mutationOptions, queryClient);
+    }
+    
 export const createQuote = (
     quoteRequest: QuoteRequest,
  options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
@@ -1889,6 +2562,69 @@ export const useCancelQuote = <TError = ErrorType<DefaultErrorResponse>,
       > => {
 
       const mutationOptions = getCancelQuoteMutationOptions(options);
+
+      return useMutation(mutationOptions, queryClient);
+    }
+    
+/**
+ * @summary Send the one-time code that confirms this quote and no other.
+ */
+export const requestPaymentOtp = (
+    quoteId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<OtpChallenge>(
+      {url: `/quotes/${quoteId}/otp`, method: 'POST', signal
+    },
+      options);
+    }
+  
+
+
+export const getRequestPaymentOtpMutationOptions = <TError = ErrorType<DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof requestPaymentOtp>>, TError,{quoteId: string}, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof requestPaymentOtp>>, TError,{quoteId: string}, TContext> => {
+
+const mutationKey = ['requestPaymentOtp'];
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+      
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof requestPaymentOtp>>, {quoteId: string}> = (props) => {
+          const {quoteId} = props ?? {};
+
+          return  requestPaymentOtp(quoteId,requestOptions)
+        }
+
+        
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type RequestPaymentOtpMutationResult = NonNullable<Awaited<ReturnType<typeof requestPaymentOtp>>>
+    
+    export type RequestPaymentOtpMutationError = ErrorType<DefaultErrorResponse>
+
+    /**
+ * @summary Send the one-time code that confirms this quote and no other.
+ */
+export const useRequestPaymentOtp = <TError = ErrorType<DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof requestPaymentOtp>>, TError,{quoteId: string}, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof requestPaymentOtp>>,
+        TError,
+        {quoteId: string},
+        TContext
+      > => {
+
+      const mutationOptions = getRequestPaymentOtpMutationOptions(options);
 
       return useMutation(mutationOptions, queryClient);
     }
@@ -2039,6 +2775,560 @@ export function useGetTransaction<TData = Awaited<ReturnType<typeof getTransacti
 
 
 
+export const searchFines = (
+    params: SearchFinesParams,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<FineSearch>(
+      {url: `/fines`, method: 'GET',
+        params, signal
+    },
+      options);
+    }
+  
+
+
+
+export const getSearchFinesQueryKey = (params?: SearchFinesParams,) => {
+    return [
+    `/fines`, ...(params ? [params]: [])
+    ] as const;
+    }
+
+    
+export const getSearchFinesQueryOptions = <TData = Awaited<ReturnType<typeof searchFines>>, TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>>(params: SearchFinesParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof searchFines>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getSearchFinesQueryKey(params);
+
+  
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof searchFines>>> = ({ signal }) => searchFines(params, requestOptions, signal);
+
+      
+
+      
+
+   return  { queryKey, queryFn, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof searchFines>>, TError, TData> & { queryKey: DataTag<QueryKey, TData, TError> }
+}
+
+export type SearchFinesQueryResult = NonNullable<Awaited<ReturnType<typeof searchFines>>>
+export type SearchFinesQueryError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>
+
+
+export function useSearchFines<TData = Awaited<ReturnType<typeof searchFines>>, TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>>(
+ params: SearchFinesParams, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof searchFines>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof searchFines>>,
+          TError,
+          Awaited<ReturnType<typeof searchFines>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+export function useSearchFines<TData = Awaited<ReturnType<typeof searchFines>>, TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>>(
+ params: SearchFinesParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof searchFines>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof searchFines>>,
+          TError,
+          Awaited<ReturnType<typeof searchFines>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+export function useSearchFines<TData = Awaited<ReturnType<typeof searchFines>>, TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>>(
+ params: SearchFinesParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof searchFines>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+
+export function useSearchFines<TData = Awaited<ReturnType<typeof searchFines>>, TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>>(
+ params: SearchFinesParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof searchFines>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient 
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> } {
+
+  const queryOptions = getSearchFinesQueryOptions(params,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> };
+
+  query.queryKey = queryOptions.queryKey ;
+
+  return query;
+}
+
+
+
+
+export const lookUpRecipient = (
+    recipientLookupRequest: RecipientLookupRequest,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<Recipient>(
+      {url: `/recipients/lookup`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: recipientLookupRequest, signal
+    },
+      options);
+    }
+  
+
+
+export const getLookUpRecipientMutationOptions = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof lookUpRecipient>>, TError,{data: RecipientLookupRequest}, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof lookUpRecipient>>, TError,{data: RecipientLookupRequest}, TContext> => {
+
+const mutationKey = ['lookUpRecipient'];
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+      
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof lookUpRecipient>>, {data: RecipientLookupRequest}> = (props) => {
+          const {data} = props ?? {};
+
+          return  lookUpRecipient(data,requestOptions)
+        }
+
+        
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type LookUpRecipientMutationResult = NonNullable<Awaited<ReturnType<typeof lookUpRecipient>>>
+    export type LookUpRecipientMutationBody = RecipientLookupRequest
+    export type LookUpRecipientMutationError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>
+
+    export const useLookUpRecipient = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof lookUpRecipient>>, TError,{data: RecipientLookupRequest}, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof lookUpRecipient>>,
+        TError,
+        {data: RecipientLookupRequest},
+        TContext
+      > => {
+
+      const mutationOptions = getLookUpRecipientMutationOptions(options);
+
+      return useMutation(mutationOptions, queryClient);
+    }
+    
+export const listRecentRecipients = (
+    
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<RecentRecipient[]>(
+      {url: `/recipients/recent`, method: 'GET', signal
+    },
+      options);
+    }
+  
+
+
+
+export const getListRecentRecipientsQueryKey = () => {
+    return [
+    `/recipients/recent`
+    ] as const;
+    }
+
+    
+export const getListRecentRecipientsQueryOptions = <TData = Awaited<ReturnType<typeof listRecentRecipients>>, TError = ErrorType<DefaultErrorResponse>>( options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listRecentRecipients>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListRecentRecipientsQueryKey();
+
+  
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listRecentRecipients>>> = ({ signal }) => listRecentRecipients(requestOptions, signal);
+
+      
+
+      
+
+   return  { queryKey, queryFn, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listRecentRecipients>>, TError, TData> & { queryKey: DataTag<QueryKey, TData, TError> }
+}
+
+export type ListRecentRecipientsQueryResult = NonNullable<Awaited<ReturnType<typeof listRecentRecipients>>>
+export type ListRecentRecipientsQueryError = ErrorType<DefaultErrorResponse>
+
+
+export function useListRecentRecipients<TData = Awaited<ReturnType<typeof listRecentRecipients>>, TError = ErrorType<DefaultErrorResponse>>(
+  options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listRecentRecipients>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listRecentRecipients>>,
+          TError,
+          Awaited<ReturnType<typeof listRecentRecipients>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+export function useListRecentRecipients<TData = Awaited<ReturnType<typeof listRecentRecipients>>, TError = ErrorType<DefaultErrorResponse>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listRecentRecipients>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listRecentRecipients>>,
+          TError,
+          Awaited<ReturnType<typeof listRecentRecipients>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+export function useListRecentRecipients<TData = Awaited<ReturnType<typeof listRecentRecipients>>, TError = ErrorType<DefaultErrorResponse>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listRecentRecipients>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+
+export function useListRecentRecipients<TData = Awaited<ReturnType<typeof listRecentRecipients>>, TError = ErrorType<DefaultErrorResponse>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listRecentRecipients>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient 
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> } {
+
+  const queryOptions = getListRecentRecipientsQueryOptions(options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> };
+
+  query.queryKey = queryOptions.queryKey ;
+
+  return query;
+}
+
+
+
+
+export const submitTransfer = (
+    transferRequest: TransferRequest,
+    headers: SubmitTransferHeaders,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<Transaction>(
+      {url: `/transfers`, method: 'POST',
+      headers: {'Content-Type': 'application/json', ...headers},
+      data: transferRequest, signal
+    },
+      options);
+    }
+  
+
+
+export const getSubmitTransferMutationOptions = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof submitTransfer>>, TError,{data: TransferRequest;headers: SubmitTransferHeaders}, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof submitTransfer>>, TError,{data: TransferRequest;headers: SubmitTransferHeaders}, TContext> => {
+
+const mutationKey = ['submitTransfer'];
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+      
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof submitTransfer>>, {data: TransferRequest;headers: SubmitTransferHeaders}> = (props) => {
+          const {data,headers} = props ?? {};
+
+          return  submitTransfer(data,headers,requestOptions)
+        }
+
+        
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type SubmitTransferMutationResult = NonNullable<Awaited<ReturnType<typeof submitTransfer>>>
+    export type SubmitTransferMutationBody = TransferRequest
+    export type SubmitTransferMutationError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>
+
+    export const useSubmitTransfer = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof submitTransfer>>, TError,{data: TransferRequest;headers: SubmitTransferHeaders}, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof submitTransfer>>,
+        TError,
+        {data: TransferRequest;headers: SubmitTransferHeaders},
+        TContext
+      > => {
+
+      const mutationOptions = getSubmitTransferMutationOptions(options);
+
+      return useMutation(mutationOptions, queryClient);
+    }
+    
+export const getPinStatus = (
+    
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<PinStatus>(
+      {url: `/pin`, method: 'GET', signal
+    },
+      options);
+    }
+  
+
+
+
+export const getGetPinStatusQueryKey = () => {
+    return [
+    `/pin`
+    ] as const;
+    }
+
+    
+export const getGetPinStatusQueryOptions = <TData = Awaited<ReturnType<typeof getPinStatus>>, TError = ErrorType<DefaultErrorResponse>>( options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getPinStatus>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetPinStatusQueryKey();
+
+  
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getPinStatus>>> = ({ signal }) => getPinStatus(requestOptions, signal);
+
+      
+
+      
+
+   return  { queryKey, queryFn, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getPinStatus>>, TError, TData> & { queryKey: DataTag<QueryKey, TData, TError> }
+}
+
+export type GetPinStatusQueryResult = NonNullable<Awaited<ReturnType<typeof getPinStatus>>>
+export type GetPinStatusQueryError = ErrorType<DefaultErrorResponse>
+
+
+export function useGetPinStatus<TData = Awaited<ReturnType<typeof getPinStatus>>, TError = ErrorType<DefaultErrorResponse>>(
+  options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getPinStatus>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getPinStatus>>,
+          TError,
+          Awaited<ReturnType<typeof getPinStatus>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+export function useGetPinStatus<TData = Awaited<ReturnType<typeof getPinStatus>>, TError = ErrorType<DefaultErrorResponse>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getPinStatus>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getPinStatus>>,
+          TError,
+          Awaited<ReturnType<typeof getPinStatus>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+export function useGetPinStatus<TData = Awaited<ReturnType<typeof getPinStatus>>, TError = ErrorType<DefaultErrorResponse>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getPinStatus>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+
+export function useGetPinStatus<TData = Awaited<ReturnType<typeof getPinStatus>>, TError = ErrorType<DefaultErrorResponse>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getPinStatus>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient 
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> } {
+
+  const queryOptions = getGetPinStatusQueryOptions(options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> };
+
+  query.queryKey = queryOptions.queryKey ;
+
+  return query;
+}
+
+
+
+
+export const createPin = (
+    pinRequest: PinRequest,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<void>(
+      {url: `/pin`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: pinRequest, signal
+    },
+      options);
+    }
+  
+
+
+export const getCreatePinMutationOptions = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof createPin>>, TError,{data: PinRequest}, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof createPin>>, TError,{data: PinRequest}, TContext> => {
+
+const mutationKey = ['createPin'];
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+      
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof createPin>>, {data: PinRequest}> = (props) => {
+          const {data} = props ?? {};
+
+          return  createPin(data,requestOptions)
+        }
+
+        
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type CreatePinMutationResult = NonNullable<Awaited<ReturnType<typeof createPin>>>
+    export type CreatePinMutationBody = PinRequest
+    export type CreatePinMutationError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>
+
+    export const useCreatePin = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof createPin>>, TError,{data: PinRequest}, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof createPin>>,
+        TError,
+        {data: PinRequest},
+        TContext
+      > => {
+
+      const mutationOptions = getCreatePinMutationOptions(options);
+
+      return useMutation(mutationOptions, queryClient);
+    }
+    
+export const changePin = (
+    pinChange: PinChange,
+ options?: SecondParameter<typeof sendRequest>,) => {
+      
+      
+      return sendRequest<void>(
+      {url: `/pin`, method: 'PUT',
+      headers: {'Content-Type': 'application/json', },
+      data: pinChange
+    },
+      options);
+    }
+  
+
+
+export const getChangePinMutationOptions = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof changePin>>, TError,{data: PinChange}, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof changePin>>, TError,{data: PinChange}, TContext> => {
+
+const mutationKey = ['changePin'];
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+      
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof changePin>>, {data: PinChange}> = (props) => {
+          const {data} = props ?? {};
+
+          return  changePin(data,requestOptions)
+        }
+
+        
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type ChangePinMutationResult = NonNullable<Awaited<ReturnType<typeof changePin>>>
+    export type ChangePinMutationBody = PinChange
+    export type ChangePinMutationError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>
+
+    export const useChangePin = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof changePin>>, TError,{data: PinChange}, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof changePin>>,
+        TError,
+        {data: PinChange},
+        TContext
+      > => {
+
+      const mutationOptions = getChangePinMutationOptions(options);
+
+      return useMutation(mutationOptions, queryClient);
+    }
+    
+export const verifyPin = (
+    pinRequest: PinRequest,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<void>(
+      {url: `/pin/verify`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: pinRequest, signal
+    },
+      options);
+    }
+  
+
+
+export const getVerifyPinMutationOptions = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof verifyPin>>, TError,{data: PinRequest}, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof verifyPin>>, TError,{data: PinRequest}, TContext> => {
+
+const mutationKey = ['verifyPin'];
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+      
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof verifyPin>>, {data: PinRequest}> = (props) => {
+          const {data} = props ?? {};
+
+          return  verifyPin(data,requestOptions)
+        }
+
+        
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type VerifyPinMutationResult = NonNullable<Awaited<ReturnType<typeof verifyPin>>>
+    export type VerifyPinMutationBody = PinRequest
+    export type VerifyPinMutationError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>
+
+    export const useVerifyPin = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof verifyPin>>, TError,{data: PinRequest}, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof verifyPin>>,
+        TError,
+        {data: PinRequest},
+        TContext
+      > => {
+
+      const mutationOptions = getVerifyPinMutationOptions(options);
+
+      return useMutation(mutationOptions, queryClient);
+    }
+    
 export const getProfile = (
     
  options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal

@@ -17,6 +17,8 @@ function describeSource(source: Source): string {
       return i18n.t("common.wallet");
     case "phone_balance":
       return i18n.t("common.phoneBalance");
+    case "card":
+      return source.cardName ?? "";
     case "cashback":
       return i18n.t("common.cashback");
   }

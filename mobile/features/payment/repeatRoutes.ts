@@ -16,5 +16,7 @@ export function getRepeatRoute({ source, destination, ...transaction }: Transact
       return { pathname: "/top-up", params: { msisdn: destination.msisdn, amount } };
     case "wallet":
       return source.type === "phone_balance" ? { pathname: "/move", params: { amount } } : null;
+    default:
+      return null;
   }
 }

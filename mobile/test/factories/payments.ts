@@ -63,6 +63,7 @@ export function createTransaction(overrides: Partial<Transaction> = {}): Transac
     status: "success",
     failureReason: null,
     receiptNo: "2701-0048-2913",
+    withheldCashback: "0.00",
     walletBalanceAfter: "59.00",
     createdAt: getFutureTime(0),
     ...overrides,

@@ -19,7 +19,17 @@ class Refusal(Exception):  # noqa: N818 - a refusal is an outcome of the contrac
 
 
 @dataclass
+class Delivery:
+    reference: str
+    system: str
+    recipient: str
+    amount: Decimal
+    is_refunded: bool = False
+
+
+@dataclass
 class MoneyState:
+    deliveries: dict[str, Delivery] = field(default_factory=dict)
     refusal_codes_by_reference: dict[str, str | None] = field(default_factory=dict)
     # Net amount that each system received, under the name of its ledger account in Navo.
     totals: dict[str, Decimal] = field(default_factory=lambda: defaultdict(Decimal))
@@ -47,6 +57,14 @@ def get_request_amount() -> Decimal:
 
 def record_movement(system: str, amount: Decimal) -> None:
     get_state(MoneyState).totals[system] += amount
+
+
+def record_delivery(system: str, recipient: str) -> Delivery:
+    """Record the request's payment to `recipient`, so that it can be refunded."""
+    delivery = Delivery(request.get_json()["reference"], system, recipient, get_request_amount())
+    get_state(MoneyState).deliveries[delivery.reference] = delivery
+    record_movement(system, delivery.amount)
+    return delivery
 
 
 @blueprint.app_errorhandler(Refusal)

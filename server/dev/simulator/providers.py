@@ -10,7 +10,7 @@ from flask import request
 
 from dev.simulator.catalogue import PROVIDERS
 from dev.simulator.faults import create_gateway_blueprint
-from dev.simulator.money import Refusal, apply_once, get_request_amount, record_movement
+from dev.simulator.money import Refusal, apply_once, get_request_amount, record_delivery
 from dev.simulator.state import get_state
 from navo.database import JsonObject
 
@@ -65,6 +65,6 @@ def accept_payment(provider_id: str) -> JsonObject:
         amount_due = get_amount_due(provider_id, account_number)
         if amount_due is not None:
             set_amount_due(provider_id, account_number, max(amount_due - amount, Decimal(0)))
-        record_movement("billers", amount)
+        record_delivery("billers", f"{provider_id} {account_number}")
 
     return apply_once(credit_account)

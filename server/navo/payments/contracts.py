@@ -7,8 +7,10 @@ from datetime import timedelta
 from decimal import Decimal
 from typing import Any
 
+from flask_babel import gettext
+
 from navo.database import JsonObject, LocalizedText
-from navo.errors import InvalidRequestError
+from navo.errors import ApiError, InvalidRequestError
 from navo.ledger.models import LedgerAccount
 from navo.money import DEFAULT_MAX_AMOUNT, DEFAULT_MIN_AMOUNT, ZERO
 from navo.payments.models import Category, Direction, Transaction, TransactionKind
@@ -16,6 +18,14 @@ from navo.schemas import convert_to_camel_case
 
 # Moves money in an external system under the given reference, or raises a GatewayError.
 GatewayCall = Callable[[Transaction, str], None]
+
+TRANSFER_QUOTE_LIFETIME = timedelta(seconds=60)
+
+
+class AlreadyPaidError(ApiError):
+    def __init__(self) -> None:
+        message = gettext("This is already paid, or its payment is in progress.")
+        super().__init__(409, "already_paid", message)
 
 
 @dataclass(frozen=True)
@@ -43,6 +53,8 @@ class DestinationTerms:
     holder_name: str | None = None
     direction: Direction = Direction.OUT
     is_spending: bool = True
+    # Added to the requested amount and delivered with it, such as a tip.
+    surcharge: Decimal = ZERO
     fee: Decimal = ZERO
     cashback: Decimal = ZERO
     min_amount: Decimal = DEFAULT_MIN_AMOUNT
@@ -74,8 +86,9 @@ class DestinationType:
     resolve_terms: Callable[[QuoteRequest], DestinationTerms]
     # None for a balance in the ledger, whose wallet is `destination["wallet_id"]`.
     credit: GatewayCall | None = None
-    # Runs inside the database transaction that marks the transaction successful.
-    record_success: Callable[[Transaction], None] | None = None
+    # Runs inside the database transaction that marks the transaction successful, and returns
+    # the transaction that it added to the receiving account.
+    record_success: Callable[[Transaction], Transaction] | None = None
 
 
 def require_field(endpoint: JsonObject, name: str) -> Any:

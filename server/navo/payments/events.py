@@ -14,16 +14,27 @@ def emit_transaction_update(transaction: Transaction) -> None:
     emit_to_account(transaction.account_id, "transaction:updated", payload)
 
 
+def describe_result(status: TransactionStatus) -> str:
+    titles: dict[TransactionStatus, str] = {
+        TransactionStatus.SUCCESS: gettext("Payment completed"),
+        TransactionStatus.FAILED: gettext("Payment failed"),
+        TransactionStatus.REVERSED: gettext("Payment refunded"),
+    }
+    return titles[status]
+
+
 def add_result_notification(transaction: Transaction) -> None:
-    is_successful = transaction.status == TransactionStatus.SUCCESS
+    notification_types = {
+        TransactionStatus.SUCCESS: "payment_succeeded",
+        TransactionStatus.FAILED: "payment_failed",
+        TransactionStatus.REVERSED: "payment_refunded",
+    }
     add_notification(
         transaction.account_id,
-        "payment_succeeded" if is_successful else "payment_failed",
-        render_title=lambda: (
-            gettext("Payment completed") if is_successful else gettext("Payment failed")
-        ),
+        notification_types[transaction.status],
+        render_title=lambda: describe_result(transaction.status),
         render_body=lambda: (
-            f"{localize(transaction.counterparty)} · {format_money(transaction.total)}"
+            f"{localize(transaction.counterparty)} · {format_money(transaction.refund_amount)}"
         ),
         route=f"/transactions/{transaction.id}",
     )

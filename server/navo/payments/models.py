@@ -8,6 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from navo.database import CreationTime, JsonObject, LocalizedText, Model, UuidPrimaryKey
 from navo.market import CURRENCY, TIME_ZONE
+from navo.money import ZERO
 
 
 class TransactionKind(enum.StrEnum):
@@ -101,9 +102,9 @@ class Transaction(OperationTerms, Model):
         UniqueConstraint("account_id", "idempotency_key"),
         Index(None, "account_id", "created_at", "id"),
         Index(
-            "ix_transactions_pending",
+            "ix_transactions_unsettled",
             "next_attempt_at",
-            postgresql_where=text("status = 'pending'"),
+            postgresql_where=text("next_attempt_at IS NOT NULL"),
         ),
         Index(
             "uq_transactions_exclusion_key",
@@ -120,10 +121,12 @@ class Transaction(OperationTerms, Model):
     idempotency_key: Mapped[str | None]
     template_id: Mapped[uuid.UUID | None]
     status: Mapped[TransactionStatus]
-    # Both are None once the transaction is settled.
+    # Both are None once the transaction is settled. A reversed one has them until it is refunded.
     step: Mapped[Step | None]
     next_attempt_at: Mapped[datetime | None]
     failure_code: Mapped[str | None]
+    # The part of a reversed transaction's cashback that its refund pays back.
+    withheld_cashback: Mapped[Decimal] = mapped_column(default=ZERO, server_default="0")
     wallet_balance_after: Mapped[Decimal | None]
     created_at: Mapped[CreationTime]
 
@@ -133,6 +136,14 @@ class Transaction(OperationTerms, Model):
             return None
         digits = f"{self.serial_number:08d}"
         return f"{self.created_at.astimezone(TIME_ZONE):%y%m}-{digits[:-4]}-{digits[-4:]}"
+
+    @property
+    def refund_amount(self) -> Decimal:
+        return self.total - self.withheld_cashback
+
+    def build_reference(self, step: Step) -> str:
+        """Return the reference of `step`'s gateway call."""
+        return f"{self.id}:{step}"
 
     @property
     def provider_id(self) -> str | None:

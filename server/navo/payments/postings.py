@@ -35,15 +35,28 @@ def build_credit_postings(transaction: Transaction) -> list[Posting]:
     ]
 
 
+def build_reversal_postings(transaction: Transaction) -> list[Posting]:
+    """Undo `build_credit_postings`, leaving the refund in the clearing account."""
+    destination_type = DESTINATION_TYPES[transaction.destination["type"]]
+    returned_cashback = transaction.cashback - transaction.withheld_cashback
+    return [
+        Posting(destination_type.ledger_account, -transaction.amount),
+        Posting(LedgerAccount.FEES, -transaction.fee),
+        Posting(LedgerAccount.CASHBACK_EXPENSE, transaction.cashback),
+        Posting(LedgerAccount.CASHBACK, -returned_cashback, transaction.account_id),
+        Posting(LedgerAccount.CLEARING, transaction.refund_amount),
+    ]
+
+
 def build_refund_postings(transaction: Transaction) -> list[Posting]:
     return [
-        Posting(LedgerAccount.CLEARING, -transaction.total),
-        build_source_posting(transaction, transaction.total),
+        Posting(LedgerAccount.CLEARING, -transaction.refund_amount),
+        build_source_posting(transaction, transaction.refund_amount),
     ]
 
 
 def build_wallet_refund_postings(transaction: Transaction) -> list[Posting]:
     return [
-        Posting(LedgerAccount.CLEARING, -transaction.total),
-        Posting(LedgerAccount.WALLET, transaction.total, transaction.account_id),
+        Posting(LedgerAccount.CLEARING, -transaction.refund_amount),
+        Posting(LedgerAccount.WALLET, transaction.refund_amount, transaction.account_id),
     ]

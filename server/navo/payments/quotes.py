@@ -1,17 +1,18 @@
 """Quotes: the server's price for one operation."""
 
 import uuid
+from collections.abc import Iterable
 from datetime import datetime, timedelta
 from decimal import Decimal
 
 from flask_babel import gettext
-from sqlalchemy import func, select
+from sqlalchemy import func, select, text
 
 from navo.database import db
 from navo.errors import ApiError, NotFoundError
 from navo.market import get_current_time
 from navo.money import ZERO, format_money
-from navo.payments.contracts import DestinationTerms, QuoteRequest
+from navo.payments.contracts import AlreadyPaidError, DestinationTerms, QuoteRequest
 from navo.payments.destinations import DESTINATION_TYPES
 from navo.payments.models import Quote, Transaction, TransactionStatus
 from navo.payments.sources import SOURCE_TYPES
@@ -27,7 +28,10 @@ def create_quote(request: QuoteRequest) -> Quote:
         raise ApiError(422, "source_not_allowed", message)
     source_terms = source_type.resolve_terms(request)
     terms = DESTINATION_TYPES[request.destination["type"]].resolve_terms(request)
-    raise_if_outside_limits(request.amount, terms)
+    amount = request.amount + terms.surcharge
+    raise_if_outside_limits(amount, terms)
+    if terms.exclusion_key and find_exclusion_statuses([terms.exclusion_key]):
+        raise AlreadyPaidError
 
     quote = Quote(
         account_id=request.account_id,
@@ -40,7 +44,7 @@ def create_quote(request: QuoteRequest) -> Quote:
         counterparty=terms.counterparty,
         account_number=terms.account_number,
         holder_name=terms.holder_name,
-        amount=request.amount,
+        amount=amount,
         fee=terms.fee,
         cashback=terms.cashback,
         exclusion_key=terms.exclusion_key,
@@ -65,6 +69,18 @@ def raise_if_outside_limits(amount: Decimal, terms: DestinationTerms) -> None:
     if amount > terms.max_amount:
         message = gettext("The maximum is %(amount)s.", amount=format_money(terms.max_amount))
         raise ApiError(422, "amount_above_maximum", message)
+
+
+def find_exclusion_statuses(exclusion_keys: Iterable[str]) -> dict[str, TransactionStatus]:
+    """Return the status for each key that has a pending or successful transaction."""
+    rows = db.session.execute(
+        select(Transaction.exclusion_key, Transaction.status).where(
+            Transaction.exclusion_key.in_(exclusion_keys),
+            # A literal, so that a prepared statement can use the partial index.
+            text("status IN ('pending', 'success')"),
+        )
+    )
+    return {row.exclusion_key: row.status for row in rows}
 
 
 def find_duplicate_time(quote: Quote) -> datetime | None:

@@ -1,5 +1,6 @@
 from marshmallow import fields, validate
 
+from navo.merchants.schemas import MAX_PAYLOAD_LENGTH
 from navo.payments.destinations import DESTINATION_TYPES
 from navo.payments.failures import describe_failure
 from navo.payments.models import (
@@ -20,10 +21,24 @@ from navo.schemas import (
     TextField,
 )
 
+MAX_TOKEN_LENGTH = 200
+
 
 class SourceSchema(ApiSchema):
     type = fields.String(required=True, validate=validate.OneOf(list(SOURCE_TYPES)))
     msisdn = MsisdnField()
+    card_token = TextField(MAX_TOKEN_LENGTH)
+    card_name = fields.String(dump_only=True)
+
+
+class ConversionSchema(ApiSchema):
+    """What a foreign card receives. `amount` has as many decimals as `currency`."""
+
+    country = fields.String(required=True)
+    country_name = LocalizedTextField(required=True)
+    currency = fields.String(required=True)
+    rate = fields.String(required=True)
+    amount = fields.String(required=True)
 
 
 class DestinationSchema(ApiSchema):
@@ -31,6 +46,17 @@ class DestinationSchema(ApiSchema):
     provider_id = TextField(64)
     field_values = create_field_values_field()
     msisdn = MsisdnField()
+    card_token = TextField(MAX_TOKEN_LENGTH)
+    card_name = fields.String(dump_only=True)
+    conversion = fields.Nested(ConversionSchema, dump_only=True)
+    decree_no = TextField(64)
+    plate = fields.String(dump_only=True)
+    payload = TextField(MAX_PAYLOAD_LENGTH)
+    tip = AmountField()
+    is_static = fields.Boolean(dump_only=True)
+    surcharge = AmountField(
+        dump_only=True, metadata={"description": "The tip or service charge within `amount`."}
+    )
 
 
 class QuoteRequestSchema(ApiSchema):
@@ -73,6 +99,7 @@ class TransactionSchema(OperationTermsSchema):
         "get_failure_reason", required=True, allow_none=True, metadata={"type": "string"}
     )
     receipt_no = fields.String(required=True, allow_none=True)
+    withheld_cashback = AmountField(required=True)
     wallet_balance_after = AmountField(required=True, allow_none=True)
     created_at = fields.DateTime(required=True)
 
@@ -96,7 +123,41 @@ class IdempotencyHeaderSchema(ApiSchema):
 class PaymentRequestSchema(ApiSchema):
     quote_id = fields.UUID(required=True)
     otp = SixDigitCodeField()
+    pin = SixDigitCodeField()
+
+
+class TransferRequestSchema(ApiSchema):
+    quote_id = fields.UUID(required=True)
+    card_token = TextField(MAX_TOKEN_LENGTH)
+    pin = SixDigitCodeField()
+
+
+class RecipientLookupRequestSchema(ApiSchema):
+    msisdn = MsisdnField(required=True)
+
+
+class RecipientSchema(ApiSchema):
+    msisdn = fields.String(required=True)
+    name = fields.String(required=True, allow_none=True)
+
+
+class RecentRecipientSchema(ApiSchema):
+    id = fields.UUID(required=True)
+    counterparty = LocalizedTextField(required=True)
+    destination = fields.Nested(DestinationSchema, required=True)
+
+
+class RefundRequestSchema(ApiSchema):
+    reference = fields.String(
+        required=True,
+        validate=validate.Regexp(r"^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}:credit_destination$"),
+    )
 
 
 class QuoteCancellationSchema(ApiSchema):
     transaction = fields.Nested(TransactionSchema, required=True, allow_none=True)
+
+
+class RefundSchema(ApiSchema):
+    transaction_id = fields.UUID(required=True, attribute="id")
+    status = fields.Enum(TransactionStatus, by_value=True, required=True)

@@ -5,6 +5,8 @@
          ▼                  ▼
        failed ◀────── refund_source
 
+A refund of a successful transaction enters at refund_source, and its status stays reversed.
+
 A step is safe to repeat and to run twice at once: its gateway call has a fixed reference, and
 only the first `UPDATE … WHERE step = :expected` posts ledger entries.
 """
@@ -46,7 +48,7 @@ def run_steps(transaction: Transaction, *, should_notify: bool = False) -> None:
                 return
             release_connection()
             try:
-                gateway_call(transaction, f"{transaction.id}:{transaction.step}")
+                gateway_call(transaction, transaction.build_reference(transaction.step))
             except GatewayRefusedError as error:
                 refusal_reason = error.reason
             except GatewayUnavailableError:
@@ -66,6 +68,8 @@ def get_gateway_call(transaction: Transaction) -> GatewayCall | None:
 
 def select_transition(transaction: Transaction, refusal_reason: str | None) -> Transition:
     pending, failed = TransactionStatus.PENDING, TransactionStatus.FAILED
+    is_reversed = transaction.status == TransactionStatus.REVERSED
+    refunded = TransactionStatus.REVERSED if is_reversed else failed
     match transaction.step, refusal_reason:
         case Step.DEBIT_SOURCE, None:
             entries = postings.build_debit_postings(transaction)
@@ -79,10 +83,10 @@ def select_transition(transaction: Transaction, refusal_reason: str | None) -> T
             return Transition(pending, Step.REFUND_SOURCE, [], refusal_reason)
         case Step.REFUND_SOURCE, None:
             entries = postings.build_refund_postings(transaction)
-            return Transition(failed, None, entries, transaction.failure_code)
+            return Transition(refunded, None, entries, transaction.failure_code)
         case _:
             entries = postings.build_wallet_refund_postings(transaction)
-            return Transition(failed, None, entries, "refunded_to_wallet")
+            return Transition(refunded, None, entries, "refunded_to_wallet")
 
 
 def complete_step(
@@ -108,18 +112,21 @@ def complete_step(
         return False
     if transition.postings:
         post_entries(transaction.id, transition.postings)
-    if transition.next_step is None:
-        record_settlement(transaction, should_notify=should_notify)
+    settled_transactions = (
+        [] if transition.next_step else record_settlement(transaction, should_notify=should_notify)
+    )
     db.session.commit()
-    if transition.next_step is None:
-        emit_transaction_update(transaction)
+    for settled_transaction in settled_transactions:
+        emit_transaction_update(settled_transaction)
     return True
 
 
-def record_settlement(transaction: Transaction, *, should_notify: bool) -> None:
+def record_settlement(transaction: Transaction, *, should_notify: bool) -> list[Transaction]:
+    """Return `transaction`, and the receiving account's transaction if there is one."""
     transaction.wallet_balance_after = get_wallet(transaction.account_id).balance
-    record_success = DESTINATION_TYPES[transaction.destination["type"]].record_success
-    if record_success and transaction.status == TransactionStatus.SUCCESS:
-        record_success(transaction)
     if should_notify:
         add_result_notification(transaction)
+    record_success = DESTINATION_TYPES[transaction.destination["type"]].record_success
+    if record_success and transaction.status == TransactionStatus.SUCCESS:
+        return [transaction, record_success(transaction)]
+    return [transaction]

@@ -13,6 +13,7 @@ from navo.database import db
 from navo.errors import ApiError, NotFoundError
 from navo.ledger.service import post_entries
 from navo.market import get_current_time
+from navo.payments.contracts import AlreadyPaidError
 from navo.payments.models import OperationTerms, Quote, Step, Transaction, TransactionStatus
 from navo.payments.postings import build_debit_postings
 from navo.payments.quotes import lock_quote, require_open_quote
@@ -89,8 +90,7 @@ def insert_transaction(transaction: Transaction) -> None:
         if not isinstance(error.orig, UniqueViolation):
             raise
         if error.orig.diag.constraint_name == "uq_transactions_exclusion_key":
-            message = gettext("This is already paid, or its payment is in progress.")
-            raise ApiError(409, "already_paid", message) from None
+            raise AlreadyPaidError from None
         raise IdempotencyKeyReusedError from None
 
 

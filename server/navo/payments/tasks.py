@@ -1,4 +1,4 @@
-"""Reconciliation: repeats the stored step of each pending transaction."""
+"""Reconciliation: repeats the stored step of each unsettled transaction."""
 
 import uuid
 from datetime import timedelta
@@ -9,7 +9,7 @@ from sqlalchemy import select
 from navo.database import db
 from navo.jobs import celery, schedule_task
 from navo.market import get_current_time
-from navo.payments.models import Transaction, TransactionStatus
+from navo.payments.models import Transaction
 from navo.payments.steps import run_steps
 
 BATCH_SIZE = 1000
@@ -25,7 +25,7 @@ def reconcile_pending_transactions() -> None:
     now = get_current_time()
     transactions = db.session.scalars(
         select(Transaction)
-        .where(Transaction.status == TransactionStatus.PENDING, Transaction.next_attempt_at <= now)
+        .where(Transaction.next_attempt_at <= now)
         .order_by(Transaction.next_attempt_at)
         .limit(BATCH_SIZE)
         .with_for_update(skip_locked=True, key_share=True)

@@ -1,0 +1,16 @@
+from marshmallow import fields
+
+from navo.schemas import ApiSchema, SixDigitCodeField
+
+
+class PinStatusSchema(ApiSchema):
+    is_set = fields.Boolean(required=True)
+
+
+class PinRequestSchema(ApiSchema):
+    pin = SixDigitCodeField(required=True)
+
+
+class PinChangeSchema(ApiSchema):
+    current_pin = SixDigitCodeField(required=True)
+    new_pin = SixDigitCodeField(required=True)

@@ -1,0 +1,62 @@
+"""The wallet PIN. The row lock makes its attempt limit hold under concurrency."""
+
+import hmac
+import uuid
+
+from flask_babel import gettext, ngettext
+from sqlalchemy.dialects.postgresql import insert
+from werkzeug.security import check_password_hash, generate_password_hash
+
+from navo.database import db
+from navo.errors import ApiError
+from navo.otp.attempts import raise_if_locked, record_failure
+from navo.pin.models import WalletPin
+from navo.settings import get_settings
+
+
+def apply_pepper(pin: str) -> str:
+    """A million PINs can be enumerated, so a hash must be useless without the secret key."""
+    return hmac.digest(get_settings().secret_key.encode(), f"pin:{pin}".encode(), "sha256").hex()
+
+
+def hash_pin(pin: str) -> str:
+    return generate_password_hash(apply_pepper(pin), method="scrypt")
+
+
+def has_pin(account_id: uuid.UUID) -> bool:
+    return db.session.get(WalletPin, account_id) is not None
+
+
+def create_pin(account_id: uuid.UUID, pin: str) -> None:
+    created_id = db.session.scalar(
+        insert(WalletPin)
+        .values(account_id=account_id, pin_hash=hash_pin(pin))
+        .on_conflict_do_nothing()
+        .returning(WalletPin.account_id)
+    )
+    db.session.commit()
+    if created_id is None:
+        raise ApiError(409, "pin_already_set", gettext("You already have a wallet PIN."))
+
+
+def verify_pin(account_id: uuid.UUID, pin: str | None) -> WalletPin:
+    """Accept a correct PIN in the caller's transaction; commit a wrong attempt and raise."""
+    wallet_pin = db.session.get(WalletPin, account_id, with_for_update=True, populate_existing=True)
+    if wallet_pin is None:
+        raise ApiError(422, "pin_not_set", gettext("Create a wallet PIN first."))
+    if pin is None:
+        raise ApiError(422, "pin_required", gettext("Enter your wallet PIN."))
+    raise_if_locked(wallet_pin, "pin_locked")
+    if not check_password_hash(wallet_pin.pin_hash, apply_pepper(pin)):
+        attempts_left = record_failure(wallet_pin, "pin_locked")
+        message = ngettext(
+            "Wrong PIN. %(num)d attempt left.", "Wrong PIN. %(num)d attempts left.", attempts_left
+        )
+        raise ApiError(422, "pin_invalid", message, {"attemptsLeft": attempts_left})
+    wallet_pin.failure_count = 0
+    return wallet_pin
+
+
+def change_pin(account_id: uuid.UUID, current_pin: str, new_pin: str) -> None:
+    verify_pin(account_id, current_pin).pin_hash = hash_pin(new_pin)
+    db.session.commit()
