@@ -79,6 +79,62 @@ export interface RefreshRequest {
   refreshToken: string;
 }
 
+export type CallLogType = typeof CallLogType[keyof typeof CallLogType];
+
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const CallLogType = {
+  cellular: 'cellular',
+  internet: 'internet',
+} as const;
+
+export type CallLogDirection = typeof CallLogDirection[keyof typeof CallLogDirection];
+
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const CallLogDirection = {
+  in: 'in',
+  out: 'out',
+  missed: 'missed',
+} as const;
+
+export type CallLogDurationSeconds = number | null;
+
+export interface CallLog {
+  id: string;
+  number: string;
+  type: CallLogType;
+  direction: CallLogDirection;
+  startedAt: string;
+  durationSeconds: CallLogDurationSeconds;
+}
+
+export type CallLogPageNextCursor = string | null;
+
+export interface CallLogPage {
+  nextCursor: CallLogPageNextCursor;
+  items: CallLog[];
+}
+
+export interface CellularCall {
+  id: string;
+  /** @pattern ^\+?[0-9]{1,32}$ */
+  number: string;
+  startedAt: string;
+}
+
+export interface CellularCallBatch {
+  /**
+   * @minItems 1
+   * @maxItems 50
+   */
+  calls: CellularCall[];
+}
+
+export interface BlockedCaller {
+  msisdn: string;
+}
+
 export interface CardCredentials {
   /**
    * @minimum 1
@@ -373,6 +429,18 @@ export interface PhotoFile {
 
 export interface UploadedPhoto {
   url: string;
+}
+
+export interface ContactHashes {
+  /**
+   * SHA-256 of numbers in E.164 form, in lower-case hexadecimal.
+   * @maxItems 500
+   */
+  hashes: string[];
+}
+
+export interface Discoverability {
+  isDiscoverable: boolean;
 }
 
 export interface Vehicle {
@@ -1102,6 +1170,64 @@ export interface Forecast {
   items: PackageForecast[];
 }
 
+export type CallStatus = typeof CallStatus[keyof typeof CallStatus];
+
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const CallStatus = {
+  ringing: 'ringing',
+  active: 'active',
+  ended: 'ended',
+} as const;
+
+export type CallEndReason = 'completed' | 'cancelled' | 'declined' | 'busy' | 'no_answer' | 'simultaneous' | 'unavailable' | 'connection_lost' | 'answered_elsewhere' | null;
+
+export interface Call {
+  id: string;
+  peerMsisdn: string;
+  isIncoming: boolean;
+  status: CallStatus;
+  endReason: CallEndReason;
+}
+
+export interface IceServer {
+  urls: string[];
+  username: string;
+  credential: string;
+}
+
+export interface CallGrant {
+  call: Call;
+  iceServers: IceServer[];
+}
+
+export type CallSignalType = typeof CallSignalType[keyof typeof CallSignalType];
+
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const CallSignalType = {
+  offer: 'offer',
+  answer: 'answer',
+  candidate: 'candidate',
+  restart: 'restart',
+  key: 'key',
+} as const;
+
+export interface CallSignal {
+  callId: string;
+  type: CallSignalType;
+  /**
+   * @minimum 0
+   * @maximum 100000
+   */
+  revision: number;
+  /**
+   * @minLength 0
+   * @maxLength 20000
+   */
+  data: string;
+}
+
 export interface MessageRequest {
   /**
    * @minLength 1
@@ -1173,6 +1299,31 @@ export type UnprocessableEntityResponse = ErrorBody;
  * Default error response
  */
 export type DefaultErrorResponse = ErrorBody;
+
+export type ListCallsParams = {
+cursor?: string;
+type?: ListCallsType;
+direction?: ListCallsDirection;
+};
+
+export type ListCallsType = typeof ListCallsType[keyof typeof ListCallsType];
+
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const ListCallsType = {
+  cellular: 'cellular',
+  internet: 'internet',
+} as const;
+
+export type ListCallsDirection = typeof ListCallsDirection[keyof typeof ListCallsDirection];
+
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const ListCallsDirection = {
+  in: 'in',
+  out: 'out',
+  missed: 'missed',
+} as const;
 
 export type ListThreadMessagesParams = {
 /**

@@ -24,11 +24,16 @@ import type {
   AccountLookupRequest,
   AutoTopUp,
   AutoTopUpRequest,
+  BlockedCaller,
+  CallLogPage,
   Card,
   CardConfirmation,
   CardTokenRequest,
+  CellularCallBatch,
   ChatMessage,
+  ContactHashes,
   DefaultErrorResponse,
+  Discoverability,
   FineSearch,
   Forecast,
   GetCashbackHistoryParams,
@@ -38,6 +43,7 @@ import type {
   GetUsageParams,
   HistoryPage,
   Home,
+  ListCallsParams,
   ListNotificationsParams,
   ListScheduleRunsParams,
   ListThreadMessagesParams,
@@ -331,6 +337,416 @@ const {mutation: mutationOptions, request: requestOptions} = options ?
       > => {
 
       const mutationOptions = getEndSessionMutationOptions(options);
+
+      return useMutation(mutationOptions, queryClient);
+    }
+    
+export const listCalls = (
+    params?: ListCallsParams,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<CallLogPage>(
+      {url: `/calls`, method: 'GET',
+        params, signal
+    },
+      options);
+    }
+  
+
+
+
+export const getListCallsQueryKey = (params?: ListCallsParams,) => {
+    return [
+    `/calls`, ...(params ? [params]: [])
+    ] as const;
+    }
+
+    
+export const getListCallsQueryOptions = <TData = Awaited<ReturnType<typeof listCalls>>, TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>>(params?: ListCallsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listCalls>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListCallsQueryKey(params);
+
+  
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listCalls>>> = ({ signal }) => listCalls(params, requestOptions, signal);
+
+      
+
+      
+
+   return  { queryKey, queryFn, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listCalls>>, TError, TData> & { queryKey: DataTag<QueryKey, TData, TError> }
+}
+
+export type ListCallsQueryResult = NonNullable<Awaited<ReturnType<typeof listCalls>>>
+export type ListCallsQueryError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>
+
+
+export function useListCalls<TData = Awaited<ReturnType<typeof listCalls>>, TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>>(
+ params: undefined |  ListCallsParams, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listCalls>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listCalls>>,
+          TError,
+          Awaited<ReturnType<typeof listCalls>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+export function useListCalls<TData = Awaited<ReturnType<typeof listCalls>>, TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>>(
+ params?: ListCallsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listCalls>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listCalls>>,
+          TError,
+          Awaited<ReturnType<typeof listCalls>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+export function useListCalls<TData = Awaited<ReturnType<typeof listCalls>>, TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>>(
+ params?: ListCallsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listCalls>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+
+export function useListCalls<TData = Awaited<ReturnType<typeof listCalls>>, TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>>(
+ params?: ListCallsParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listCalls>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient 
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> } {
+
+  const queryOptions = getListCallsQueryOptions(params,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> };
+
+  query.queryKey = queryOptions.queryKey ;
+
+  return query;
+}
+
+
+
+
+export const addCellularCalls = (
+    cellularCallBatch: CellularCallBatch,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<void>(
+      {url: `/calls/cellular`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: cellularCallBatch, signal
+    },
+      options);
+    }
+  
+
+
+export const getAddCellularCallsMutationOptions = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof addCellularCalls>>, TError,{data: CellularCallBatch}, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof addCellularCalls>>, TError,{data: CellularCallBatch}, TContext> => {
+
+const mutationKey = ['addCellularCalls'];
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+      
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof addCellularCalls>>, {data: CellularCallBatch}> = (props) => {
+          const {data} = props ?? {};
+
+          return  addCellularCalls(data,requestOptions)
+        }
+
+        
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type AddCellularCallsMutationResult = NonNullable<Awaited<ReturnType<typeof addCellularCalls>>>
+    export type AddCellularCallsMutationBody = CellularCallBatch
+    export type AddCellularCallsMutationError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>
+
+    export const useAddCellularCalls = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof addCellularCalls>>, TError,{data: CellularCallBatch}, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof addCellularCalls>>,
+        TError,
+        {data: CellularCallBatch},
+        TContext
+      > => {
+
+      const mutationOptions = getAddCellularCallsMutationOptions(options);
+
+      return useMutation(mutationOptions, queryClient);
+    }
+    
+export const markCallsSeen = (
+    
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<void>(
+      {url: `/calls/seen`, method: 'POST', signal
+    },
+      options);
+    }
+  
+
+
+export const getMarkCallsSeenMutationOptions = <TError = ErrorType<DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof markCallsSeen>>, TError,void, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof markCallsSeen>>, TError,void, TContext> => {
+
+const mutationKey = ['markCallsSeen'];
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+      
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof markCallsSeen>>, void> = () => {
+          
+
+          return  markCallsSeen(requestOptions)
+        }
+
+        
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type MarkCallsSeenMutationResult = NonNullable<Awaited<ReturnType<typeof markCallsSeen>>>
+    
+    export type MarkCallsSeenMutationError = ErrorType<DefaultErrorResponse>
+
+    export const useMarkCallsSeen = <TError = ErrorType<DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof markCallsSeen>>, TError,void, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof markCallsSeen>>,
+        TError,
+        void,
+        TContext
+      > => {
+
+      const mutationOptions = getMarkCallsSeenMutationOptions(options);
+
+      return useMutation(mutationOptions, queryClient);
+    }
+    
+export const listBlockedCallers = (
+    
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<BlockedCaller[]>(
+      {url: `/calls/blocked`, method: 'GET', signal
+    },
+      options);
+    }
+  
+
+
+
+export const getListBlockedCallersQueryKey = () => {
+    return [
+    `/calls/blocked`
+    ] as const;
+    }
+
+    
+export const getListBlockedCallersQueryOptions = <TData = Awaited<ReturnType<typeof listBlockedCallers>>, TError = ErrorType<DefaultErrorResponse>>( options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listBlockedCallers>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListBlockedCallersQueryKey();
+
+  
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listBlockedCallers>>> = ({ signal }) => listBlockedCallers(requestOptions, signal);
+
+      
+
+      
+
+   return  { queryKey, queryFn, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listBlockedCallers>>, TError, TData> & { queryKey: DataTag<QueryKey, TData, TError> }
+}
+
+export type ListBlockedCallersQueryResult = NonNullable<Awaited<ReturnType<typeof listBlockedCallers>>>
+export type ListBlockedCallersQueryError = ErrorType<DefaultErrorResponse>
+
+
+export function useListBlockedCallers<TData = Awaited<ReturnType<typeof listBlockedCallers>>, TError = ErrorType<DefaultErrorResponse>>(
+  options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listBlockedCallers>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listBlockedCallers>>,
+          TError,
+          Awaited<ReturnType<typeof listBlockedCallers>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+export function useListBlockedCallers<TData = Awaited<ReturnType<typeof listBlockedCallers>>, TError = ErrorType<DefaultErrorResponse>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listBlockedCallers>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listBlockedCallers>>,
+          TError,
+          Awaited<ReturnType<typeof listBlockedCallers>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+export function useListBlockedCallers<TData = Awaited<ReturnType<typeof listBlockedCallers>>, TError = ErrorType<DefaultErrorResponse>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listBlockedCallers>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+
+export function useListBlockedCallers<TData = Awaited<ReturnType<typeof listBlockedCallers>>, TError = ErrorType<DefaultErrorResponse>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listBlockedCallers>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient 
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> } {
+
+  const queryOptions = getListBlockedCallersQueryOptions(options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> };
+
+  query.queryKey = queryOptions.queryKey ;
+
+  return query;
+}
+
+
+
+
+/**
+ * @summary Stop the number's internet calls.
+ */
+export const blockCaller = (
+    blockedCaller: BlockedCaller,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<void>(
+      {url: `/calls/blocked`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: blockedCaller, signal
+    },
+      options);
+    }
+  
+
+
+export const getBlockCallerMutationOptions = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof blockCaller>>, TError,{data: BlockedCaller}, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof blockCaller>>, TError,{data: BlockedCaller}, TContext> => {
+
+const mutationKey = ['blockCaller'];
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+      
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof blockCaller>>, {data: BlockedCaller}> = (props) => {
+          const {data} = props ?? {};
+
+          return  blockCaller(data,requestOptions)
+        }
+
+        
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type BlockCallerMutationResult = NonNullable<Awaited<ReturnType<typeof blockCaller>>>
+    export type BlockCallerMutationBody = BlockedCaller
+    export type BlockCallerMutationError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>
+
+    /**
+ * @summary Stop the number's internet calls.
+ */
+export const useBlockCaller = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof blockCaller>>, TError,{data: BlockedCaller}, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof blockCaller>>,
+        TError,
+        {data: BlockedCaller},
+        TContext
+      > => {
+
+      const mutationOptions = getBlockCallerMutationOptions(options);
+
+      return useMutation(mutationOptions, queryClient);
+    }
+    
+export const unblockCaller = (
+    msisdn: string,
+ options?: SecondParameter<typeof sendRequest>,) => {
+      
+      
+      return sendRequest<void>(
+      {url: `/calls/blocked/${msisdn}`, method: 'DELETE'
+    },
+      options);
+    }
+  
+
+
+export const getUnblockCallerMutationOptions = <TError = ErrorType<DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof unblockCaller>>, TError,{msisdn: string}, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof unblockCaller>>, TError,{msisdn: string}, TContext> => {
+
+const mutationKey = ['unblockCaller'];
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+      
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof unblockCaller>>, {msisdn: string}> = (props) => {
+          const {msisdn} = props ?? {};
+
+          return  unblockCaller(msisdn,requestOptions)
+        }
+
+        
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type UnblockCallerMutationResult = NonNullable<Awaited<ReturnType<typeof unblockCaller>>>
+    
+    export type UnblockCallerMutationError = ErrorType<DefaultErrorResponse>
+
+    export const useUnblockCaller = <TError = ErrorType<DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof unblockCaller>>, TError,{msisdn: string}, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof unblockCaller>>,
+        TError,
+        {msisdn: string},
+        TContext
+      > => {
+
+      const mutationOptions = getUnblockCallerMutationOptions(options);
 
       return useMutation(mutationOptions, queryClient);
     }
@@ -1273,6 +1689,215 @@ export function useGetChatPhoto<TData = Awaited<ReturnType<typeof getChatPhoto>>
 
 
 
+/**
+ * @summary Return the hashes that belong to Navo users.
+ */
+export const matchContacts = (
+    contactHashes: ContactHashes,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<ContactHashes>(
+      {url: `/contacts/match`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: contactHashes, signal
+    },
+      options);
+    }
+  
+
+
+export const getMatchContactsMutationOptions = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof matchContacts>>, TError,{data: ContactHashes}, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof matchContacts>>, TError,{data: ContactHashes}, TContext> => {
+
+const mutationKey = ['matchContacts'];
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+      
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof matchContacts>>, {data: ContactHashes}> = (props) => {
+          const {data} = props ?? {};
+
+          return  matchContacts(data,requestOptions)
+        }
+
+        
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type MatchContactsMutationResult = NonNullable<Awaited<ReturnType<typeof matchContacts>>>
+    export type MatchContactsMutationBody = ContactHashes
+    export type MatchContactsMutationError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>
+
+    /**
+ * @summary Return the hashes that belong to Navo users.
+ */
+export const useMatchContacts = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof matchContacts>>, TError,{data: ContactHashes}, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof matchContacts>>,
+        TError,
+        {data: ContactHashes},
+        TContext
+      > => {
+
+      const mutationOptions = getMatchContactsMutationOptions(options);
+
+      return useMutation(mutationOptions, queryClient);
+    }
+    
+export const getDiscoverability = (
+    
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<Discoverability>(
+      {url: `/contacts/discoverability`, method: 'GET', signal
+    },
+      options);
+    }
+  
+
+
+
+export const getGetDiscoverabilityQueryKey = () => {
+    return [
+    `/contacts/discoverability`
+    ] as const;
+    }
+
+    
+export const getGetDiscoverabilityQueryOptions = <TData = Awaited<ReturnType<typeof getDiscoverability>>, TError = ErrorType<DefaultErrorResponse>>( options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getDiscoverability>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetDiscoverabilityQueryKey();
+
+  
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getDiscoverability>>> = ({ signal }) => getDiscoverability(requestOptions, signal);
+
+      
+
+      
+
+   return  { queryKey, queryFn, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getDiscoverability>>, TError, TData> & { queryKey: DataTag<QueryKey, TData, TError> }
+}
+
+export type GetDiscoverabilityQueryResult = NonNullable<Awaited<ReturnType<typeof getDiscoverability>>>
+export type GetDiscoverabilityQueryError = ErrorType<DefaultErrorResponse>
+
+
+export function useGetDiscoverability<TData = Awaited<ReturnType<typeof getDiscoverability>>, TError = ErrorType<DefaultErrorResponse>>(
+  options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getDiscoverability>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getDiscoverability>>,
+          TError,
+          Awaited<ReturnType<typeof getDiscoverability>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+export function useGetDiscoverability<TData = Awaited<ReturnType<typeof getDiscoverability>>, TError = ErrorType<DefaultErrorResponse>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getDiscoverability>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getDiscoverability>>,
+          TError,
+          Awaited<ReturnType<typeof getDiscoverability>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+export function useGetDiscoverability<TData = Awaited<ReturnType<typeof getDiscoverability>>, TError = ErrorType<DefaultErrorResponse>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getDiscoverability>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+
+export function useGetDiscoverability<TData = Awaited<ReturnType<typeof getDiscoverability>>, TError = ErrorType<DefaultErrorResponse>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getDiscoverability>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient 
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> } {
+
+  const queryOptions = getGetDiscoverabilityQueryOptions(options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> };
+
+  query.queryKey = queryOptions.queryKey ;
+
+  return query;
+}
+
+
+
+
+export const updateDiscoverability = (
+    discoverability: Discoverability,
+ options?: SecondParameter<typeof sendRequest>,) => {
+      
+      
+      return sendRequest<Discoverability>(
+      {url: `/contacts/discoverability`, method: 'PUT',
+      headers: {'Content-Type': 'application/json', },
+      data: discoverability
+    },
+      options);
+    }
+  
+
+
+export const getUpdateDiscoverabilityMutationOptions = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof updateDiscoverability>>, TError,{data: Discoverability}, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof updateDiscoverability>>, TError,{data: Discoverability}, TContext> => {
+
+const mutationKey = ['updateDiscoverability'];
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+      
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof updateDiscoverability>>, {data: Discoverability}> = (props) => {
+          const {data} = props ?? {};
+
+          return  updateDiscoverability(data,requestOptions)
+        }
+
+        
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type UpdateDiscoverabilityMutationResult = NonNullable<Awaited<ReturnType<typeof updateDiscoverability>>>
+    export type UpdateDiscoverabilityMutationBody = Discoverability
+    export type UpdateDiscoverabilityMutationError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>
+
+    export const useUpdateDiscoverability = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof updateDiscoverability>>, TError,{data: Discoverability}, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof updateDiscoverability>>,
+        TError,
+        {data: Discoverability},
+        TContext
+      > => {
+
+      const mutationOptions = getUpdateDiscoverabilityMutationOptions(options);
+
+      return useMutation(mutationOptions, queryClient);
+    }
+    
 export const listVehicles = (
     
  options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal

@@ -22,9 +22,11 @@ from navo.market import get_current_time
 EventHandler = Callable[..., JsonObject | None]
 
 
-def emit_to_account(account_id: uuid.UUID, event: str, payload: JsonObject) -> None:
+def emit_to_account(
+    account_id: uuid.UUID, event: str, payload: JsonObject, skip_socket_id: str | None = None
+) -> None:
     """Send to every connected device of the account. Call it after the commit."""
-    socketio.emit(event, payload, to=f"account:{account_id}")
+    socketio.emit(event, payload, to=f"account:{account_id}", skip_sid=skip_socket_id)
 
 
 def emit_to_session(session_id: uuid.UUID, event: str, payload: JsonObject) -> None:

@@ -21,8 +21,12 @@ class SocketClient:
     def list_payloads(self, event):
         return [payload for name, payload in self.events if name == event]
 
-    def wait_for_event(self, event):
-        return wait_until(lambda: self.list_payloads(event))[0]
+    def wait_for_event(self, event, **expected_fields):
+        def list_matches():
+            payloads = self.list_payloads(event)
+            return [payload for payload in payloads if expected_fields.items() <= payload.items()]
+
+        return wait_until(list_matches)[0]
 
     def wait_for_disconnect(self):
         return wait_until(lambda: not self.client.connected)
