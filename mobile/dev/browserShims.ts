@@ -7,6 +7,7 @@ Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeEle
 const style = document.createElement("style");
 style.textContent = `
   input, textarea { outline: none; min-width: 0; }
+  textarea { field-sizing: content; }
   * { scrollbar-width: none; -webkit-font-smoothing: antialiased; }
   /* The element by which react-native-safe-area-context measures the status and home bars. */
   body > div[style*="safe-area-inset-top"] { padding: 47px 0 24px !important; }

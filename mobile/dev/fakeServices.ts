@@ -4,6 +4,7 @@ import { fakeCallAudioService } from "./fakes/callAudio";
 import { fakeContactsService } from "./fakes/contacts";
 import { fakeDatePickerService } from "./fakes/datePicker";
 import { fakeDocumentService } from "./fakes/documents";
+import { fakePhotoService } from "./fakes/photos";
 import { fakePushService } from "./fakes/push";
 import { fakeTextRecognitionService } from "./fakes/textRecognition";
 import { fakeTokenStorage } from "./fakes/tokenStorage";
@@ -14,6 +15,7 @@ export const fakeServices: Services = {
   contacts: fakeContactsService,
   datePicker: fakeDatePickerService,
   documents: fakeDocumentService,
+  photos: fakePhotoService,
   push: fakePushService,
   textRecognition: fakeTextRecognitionService,
   tokenStorage: fakeTokenStorage,

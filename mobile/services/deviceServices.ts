@@ -2,6 +2,7 @@ import { deviceCallAudioService } from "./callAudio";
 import { deviceContactsService } from "./contacts";
 import { deviceDatePickerService } from "./datePicker";
 import { deviceDocumentService } from "./documents";
+import { devicePhotoService } from "./photos";
 import { devicePushService } from "./push";
 import { deviceTextRecognitionService } from "./textRecognition";
 import { deviceTokenStorage } from "./tokenStorage";
@@ -13,6 +14,7 @@ export const deviceServices: Services = {
   contacts: deviceContactsService,
   datePicker: deviceDatePickerService,
   documents: deviceDocumentService,
+  photos: devicePhotoService,
   push: devicePushService,
   textRecognition: deviceTextRecognitionService,
   tokenStorage: deviceTokenStorage,

@@ -2,6 +2,7 @@ import type { CallAudioService } from "./callAudio";
 import type { ContactsService } from "./contacts";
 import type { DatePickerService } from "./datePicker";
 import type { DocumentService } from "./documents";
+import type { PhotoService } from "./photos";
 import type { PushService } from "./push";
 import type { TextRecognitionService } from "./textRecognition";
 import type { TokenStorage } from "./tokenStorage";
@@ -13,6 +14,7 @@ export interface Services {
   contacts: ContactsService;
   datePicker: DatePickerService;
   documents: DocumentService;
+  photos: PhotoService;
   push: PushService;
   textRecognition: TextRecognitionService;
   tokenStorage: TokenStorage;

@@ -4,6 +4,7 @@ import { createFakeCallAudioService } from "./fakes/callAudio";
 import { createFakeContactsService } from "./fakes/contacts";
 import { createFakeDatePickerService } from "./fakes/datePicker";
 import { createFakeDocumentService } from "./fakes/documents";
+import { createFakePhotoService } from "./fakes/photos";
 import { createFakePushService } from "./fakes/push";
 import { createFakeTextRecognitionService } from "./fakes/textRecognition";
 import { createFakeTokenStorage } from "./fakes/tokenStorage";
@@ -15,6 +16,7 @@ export function createFakeServices() {
     contacts: createFakeContactsService(),
     datePicker: createFakeDatePickerService(),
     documents: createFakeDocumentService(),
+    photos: createFakePhotoService(),
     push: createFakePushService(),
     textRecognition: createFakeTextRecognitionService(),
     tokenStorage: createFakeTokenStorage(),

@@ -14,6 +14,7 @@ export function LiveUpdates(): null {
   }, []);
 
   useSocketEvent("transaction:updated", () => void refreshAccountData());
+  useSocketEvent("schedule:updated", () => void refreshAccountData());
   useSocketEvent("connect", () => {
     // Events that were sent while the socket was down are not replayed.
     if (hasConnectedRef.current) void refreshAccountData();
