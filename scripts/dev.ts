@@ -43,6 +43,7 @@ const apiBindHost = target === "phone" ? "0.0.0.0" : "127.0.0.1";
 const serverCommands = Object.entries({
   api: `${gunicorn} --bind ${apiBindHost}:${apiPort} dev.entry:app`,
   simulator: `${gunicorn} --bind 127.0.0.1:${simulatorPort} "dev.simulator.app:create_simulator()"`,
+  mail: `${python} -m dev.simulator.mail`,
   worker: `${celery} worker --pool threads --concurrency 8 --loglevel warning`,
   scheduler: `${celery} beat --schedule ${beatSchedulePath} --loglevel warning`,
 }).map(([name, command]) => ({ name, command, cwd: "server" }));

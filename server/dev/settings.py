@@ -6,6 +6,7 @@ import os
 from navo.settings import Settings
 
 BASE_PORT = int(os.environ.get("BASE_PORT", "8000"))
+SMTP_PORT = BASE_PORT + 2
 OPERATOR_SECRET = "development-operator-secret-0123456789"
 
 
@@ -34,6 +35,10 @@ def create_dev_settings(simulator_url: str) -> Settings:
         sms_username="navo",
         sms_password="development",
         push_url=f"{simulator_url}/gorush",
+        mail_server="127.0.0.1",
+        mail_port=SMTP_PORT,
+        mail_use_tls=False,
+        mail_sender="Navo <navo@example.com>",
         billing_url=f"{simulator_url}/billing",
         billing_token="development",
         billers_url=f"{simulator_url}/billers",

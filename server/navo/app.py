@@ -10,7 +10,7 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 
 from navo.database import db
 from navo.errors import register_error_handlers
-from navo.extensions import babel, compress, jwt, limiter, migrate, socketio
+from navo.extensions import babel, compress, jwt, limiter, mail, migrate, socketio
 from navo.features import BLUEPRINTS, SOCKET_SCHEMAS
 from navo.jobs import configure_celery
 from navo.localization import select_request_language
@@ -64,6 +64,7 @@ def init_extensions(app: Flask, settings: Settings) -> None:
     compress.init_app(app)
     jwt.init_app(app)
     limiter.init_app(app)
+    mail.init_app(app)
     configure_celery(app, settings)
     socketio.init_app(  # type: ignore[call-arg]  # the stubs omit `transports`
         app,

@@ -5,6 +5,7 @@ from flask_compress import Compress
 from flask_jwt_extended import JWTManager
 from flask_limiter import Limiter
 from flask_limiter.util import get_remote_address
+from flask_mail import Mail
 from flask_migrate import Migrate
 from flask_socketio import SocketIO
 
@@ -12,5 +13,6 @@ babel = Babel()
 compress = Compress()
 jwt = JWTManager()
 limiter = Limiter(key_func=get_remote_address)
+mail = Mail()
 migrate = Migrate()
 socketio = SocketIO()

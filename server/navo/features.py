@@ -19,6 +19,7 @@ from navo.fines import routes as fine_routes
 from navo.health import routes as health_routes
 from navo.history import routes as history_routes
 from navo.home import routes as home_routes
+from navo.lines import operator_routes as line_operator_routes
 from navo.lines import routes as line_routes
 from navo.merchants import routes as merchant_routes
 from navo.notifications import routes as notification_routes
@@ -54,6 +55,7 @@ BLUEPRINTS = [
     health_routes.blueprint,
     history_routes.blueprint,
     home_routes.blueprint,
+    line_operator_routes.blueprint,
     line_routes.blueprint,
     merchant_routes.blueprint,
     notification_routes.blueprint,

@@ -25,6 +25,12 @@ class Settings(BaseSettings):
     sms_sender: str = "Navo"
     push_url: str
     push_ios_topic: str = "tj.telecomsuper.navo"
+    mail_server: str
+    mail_port: int = 587
+    mail_use_tls: bool = True
+    mail_username: str = ""
+    mail_password: str = ""
+    mail_sender: str
     billing_url: str
     billing_token: str
     billers_url: str

@@ -504,14 +504,14 @@ export interface TariffFee {
   dueOn: string;
 }
 
-export type LineLabel = string | null;
+export type LineLabelProperty = string | null;
 
 export type LineNextFee = TariffFee | null;
 
 export interface Line {
   msisdn: string;
   accountId: string;
-  label: LineLabel;
+  label: LineLabelProperty;
   isPrimary: boolean;
   tariffName: string;
   phoneBalance: string;
@@ -551,11 +551,57 @@ export interface Wallet {
   readonly currency: string;
 }
 
+export interface Points {
+  balance: number;
+  earnedThisMonth: number;
+}
+
 export interface Home {
   line: Line;
   packages: Package[];
   wallet: Wallet;
+  points: Points;
   unreadNotificationCount: number;
+}
+
+export interface AccountRecoveryRequest {
+  /**
+   * @minLength 1
+   * @maxLength 100
+   */
+  previousSubscriberId: string;
+  msisdn: string;
+}
+
+export interface AccountRecovery {
+  accountId: string;
+}
+
+export interface LineList {
+  items: Line[];
+  maxCount: number;
+}
+
+export interface LinkOtpRequest {
+  msisdn: string;
+}
+
+export interface LinkRequest {
+  msisdn: string;
+  otp: string;
+  /**
+   * @minLength 0
+   * @maxLength 30
+   */
+  label?: string;
+}
+
+export interface LineLabel {
+  /**
+   * @minLength 0
+   * @maxLength 30
+   */
+  label: string;
 }
 
 export interface PackageList {
@@ -563,6 +609,19 @@ export interface PackageList {
   items: Package[];
   updatedAt: string;
   isStale: boolean;
+}
+
+export type LineGrantName = string | null;
+
+export interface LineGrant {
+  id: string;
+  msisdn: string;
+  name: LineGrantName;
+  createdAt: string;
+}
+
+export interface LineGrantList {
+  items: LineGrant[];
 }
 
 export interface MerchantLookupRequest {
@@ -790,6 +849,125 @@ export interface PinChange {
   newPin: string;
 }
 
+export interface PointsReason {
+  /**
+   * @minLength 1
+   * @maxLength 200
+   */
+  en: string;
+  /**
+   * @minLength 1
+   * @maxLength 200
+   */
+  ru?: string;
+  /**
+   * @minLength 1
+   * @maxLength 200
+   */
+  tg?: string;
+}
+
+export interface PointsCredit {
+  /**
+   * @minLength 1
+   * @maxLength 100
+   */
+  eventId: string;
+  /**
+   * @minLength 1
+   * @maxLength 100
+   */
+  subscriberId: string;
+  /**
+   * @minimum 1
+   * @maximum 1000000
+   */
+  points: number;
+  reason: PointsReason;
+}
+
+export interface PointsCreditResult {
+  balance: number;
+  isDuplicate: boolean;
+}
+
+export type RewardType = typeof RewardType[keyof typeof RewardType];
+
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const RewardType = {
+  data: 'data',
+  voice: 'voice',
+  sms: 'sms',
+} as const;
+
+export interface Reward {
+  id: string;
+  name: string;
+  type: RewardType;
+  costPoints: number;
+  validityDays: number;
+  available: boolean;
+}
+
+export interface RewardList {
+  items: Reward[];
+}
+
+export type PointsEntryKind = typeof PointsEntryKind[keyof typeof PointsEntryKind];
+
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const PointsEntryKind = {
+  earned: 'earned',
+  spent: 'spent',
+  returned: 'returned',
+} as const;
+
+export interface PointsEntry {
+  id: string;
+  kind: PointsEntryKind;
+  delta: number;
+  reason: string;
+  isPending: boolean;
+  createdAt: string;
+}
+
+export type PointsEntryPageNextCursor = string | null;
+
+export interface PointsEntryPage {
+  nextCursor: PointsEntryPageNextCursor;
+  items: PointsEntry[];
+}
+
+export interface ExchangeRequest {
+  /**
+   * @minLength 1
+   * @maxLength 64
+   */
+  rewardId: string;
+  /**
+   * @minimum 1
+   * @maximum 1000000
+   */
+  costPoints: number;
+}
+
+export type PointsExchangeStatus = typeof PointsExchangeStatus[keyof typeof PointsExchangeStatus];
+
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const PointsExchangeStatus = {
+  pending: 'pending',
+  success: 'success',
+  failed: 'failed',
+} as const;
+
+export interface PointsExchange {
+  id: string;
+  status: PointsExchangeStatus;
+}
+
 export type ProfileName = string | null;
 
 export type ProfileEmail = string | null;
@@ -818,6 +996,35 @@ export interface ProfileChange {
    */
   name?: string;
   language?: ProfileChangeLanguage;
+}
+
+export interface EmailAddress {
+  /**
+   * @minLength 1
+   * @maxLength 254
+   */
+  email: string;
+}
+
+export interface EmailConfirmation {
+  /**
+   * @minLength 1
+   * @maxLength 254
+   */
+  email: string;
+  otp: string;
+}
+
+export interface Device {
+  id: string;
+  name: string;
+  platform: string;
+  lastSeen: string;
+  isCurrent: boolean;
+}
+
+export interface DeviceList {
+  items: Device[];
 }
 
 export type ProviderFieldInputType = typeof ProviderFieldInputType[keyof typeof ProviderFieldInputType];
@@ -1409,6 +1616,28 @@ number: string;
 };
 
 export type SubmitTransferHeaders = {
+/**
+ * @minLength 1
+ * @maxLength 100
+ */
+'Idempotency-Key': string;
+};
+
+export type ListPointsEntriesParams = {
+cursor?: string;
+kind?: ListPointsEntriesKind;
+};
+
+export type ListPointsEntriesKind = typeof ListPointsEntriesKind[keyof typeof ListPointsEntriesKind];
+
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const ListPointsEntriesKind = {
+  earned: 'earned',
+  spent: 'spent',
+} as const;
+
+export type ExchangePointsHeaders = {
 /**
  * @minLength 1
  * @maxLength 100

@@ -22,6 +22,8 @@ import type {
 
 import type {
   AccountLookupRequest,
+  AccountRecovery,
+  AccountRecoveryRequest,
   AutoTopUp,
   AutoTopUpRequest,
   BlockedCaller,
@@ -33,7 +35,12 @@ import type {
   ChatMessage,
   ContactHashes,
   DefaultErrorResponse,
+  DeviceList,
   Discoverability,
+  EmailAddress,
+  EmailConfirmation,
+  ExchangePointsHeaders,
+  ExchangeRequest,
   FineSearch,
   Forecast,
   GetCashbackHistoryParams,
@@ -43,8 +50,15 @@ import type {
   GetUsageParams,
   HistoryPage,
   Home,
+  Line,
+  LineGrantList,
+  LineLabel,
+  LineList,
+  LinkOtpRequest,
+  LinkRequest,
   ListCallsParams,
   ListNotificationsParams,
+  ListPointsEntriesParams,
   ListScheduleRunsParams,
   ListThreadMessagesParams,
   MerchantBill,
@@ -60,6 +74,10 @@ import type {
   PinChange,
   PinRequest,
   PinStatus,
+  PointsCredit,
+  PointsCreditResult,
+  PointsEntryPage,
+  PointsExchange,
   Profile,
   ProfileChange,
   Provider,
@@ -75,6 +93,7 @@ import type {
   RefreshRequest,
   Refund,
   RefundRequest,
+  RewardList,
   Schedule,
   ScheduleRequest,
   ScheduleRunPage,
@@ -2649,6 +2668,390 @@ export function useGetHome<TData = Awaited<ReturnType<typeof getHome>>, TError =
 
 
 
+/**
+ * @summary Make `msisdn` the primary line of the account that lost its number.
+ */
+export const recoverAccount = (
+    accountRecoveryRequest: AccountRecoveryRequest,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<AccountRecovery>(
+      {url: `/operator/account-recoveries`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: accountRecoveryRequest, signal
+    },
+      options);
+    }
+  
+
+
+export const getRecoverAccountMutationOptions = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof recoverAccount>>, TError,{data: AccountRecoveryRequest}, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof recoverAccount>>, TError,{data: AccountRecoveryRequest}, TContext> => {
+
+const mutationKey = ['recoverAccount'];
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+      
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof recoverAccount>>, {data: AccountRecoveryRequest}> = (props) => {
+          const {data} = props ?? {};
+
+          return  recoverAccount(data,requestOptions)
+        }
+
+        
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type RecoverAccountMutationResult = NonNullable<Awaited<ReturnType<typeof recoverAccount>>>
+    export type RecoverAccountMutationBody = AccountRecoveryRequest
+    export type RecoverAccountMutationError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>
+
+    /**
+ * @summary Make `msisdn` the primary line of the account that lost its number.
+ */
+export const useRecoverAccount = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof recoverAccount>>, TError,{data: AccountRecoveryRequest}, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof recoverAccount>>,
+        TError,
+        {data: AccountRecoveryRequest},
+        TContext
+      > => {
+
+      const mutationOptions = getRecoverAccountMutationOptions(options);
+
+      return useMutation(mutationOptions, queryClient);
+    }
+    
+export const listLines = (
+    
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<LineList>(
+      {url: `/lines`, method: 'GET', signal
+    },
+      options);
+    }
+  
+
+
+
+export const getListLinesQueryKey = () => {
+    return [
+    `/lines`
+    ] as const;
+    }
+
+    
+export const getListLinesQueryOptions = <TData = Awaited<ReturnType<typeof listLines>>, TError = ErrorType<DefaultErrorResponse>>( options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listLines>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListLinesQueryKey();
+
+  
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listLines>>> = ({ signal }) => listLines(requestOptions, signal);
+
+      
+
+      
+
+   return  { queryKey, queryFn, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listLines>>, TError, TData> & { queryKey: DataTag<QueryKey, TData, TError> }
+}
+
+export type ListLinesQueryResult = NonNullable<Awaited<ReturnType<typeof listLines>>>
+export type ListLinesQueryError = ErrorType<DefaultErrorResponse>
+
+
+export function useListLines<TData = Awaited<ReturnType<typeof listLines>>, TError = ErrorType<DefaultErrorResponse>>(
+  options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listLines>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listLines>>,
+          TError,
+          Awaited<ReturnType<typeof listLines>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+export function useListLines<TData = Awaited<ReturnType<typeof listLines>>, TError = ErrorType<DefaultErrorResponse>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listLines>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listLines>>,
+          TError,
+          Awaited<ReturnType<typeof listLines>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+export function useListLines<TData = Awaited<ReturnType<typeof listLines>>, TError = ErrorType<DefaultErrorResponse>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listLines>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+
+export function useListLines<TData = Awaited<ReturnType<typeof listLines>>, TError = ErrorType<DefaultErrorResponse>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listLines>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient 
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> } {
+
+  const queryOptions = getListLinesQueryOptions(options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> };
+
+  query.queryKey = queryOptions.queryKey ;
+
+  return query;
+}
+
+
+
+
+export const linkLine = (
+    linkRequest: LinkRequest,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<Line>(
+      {url: `/lines`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: linkRequest, signal
+    },
+      options);
+    }
+  
+
+
+export const getLinkLineMutationOptions = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof linkLine>>, TError,{data: LinkRequest}, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof linkLine>>, TError,{data: LinkRequest}, TContext> => {
+
+const mutationKey = ['linkLine'];
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+      
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof linkLine>>, {data: LinkRequest}> = (props) => {
+          const {data} = props ?? {};
+
+          return  linkLine(data,requestOptions)
+        }
+
+        
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type LinkLineMutationResult = NonNullable<Awaited<ReturnType<typeof linkLine>>>
+    export type LinkLineMutationBody = LinkRequest
+    export type LinkLineMutationError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>
+
+    export const useLinkLine = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof linkLine>>, TError,{data: LinkRequest}, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof linkLine>>,
+        TError,
+        {data: LinkRequest},
+        TContext
+      > => {
+
+      const mutationOptions = getLinkLineMutationOptions(options);
+
+      return useMutation(mutationOptions, queryClient);
+    }
+    
+export const requestLinkOtp = (
+    linkOtpRequest: LinkOtpRequest,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<OtpChallenge>(
+      {url: `/lines/otp`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: linkOtpRequest, signal
+    },
+      options);
+    }
+  
+
+
+export const getRequestLinkOtpMutationOptions = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof requestLinkOtp>>, TError,{data: LinkOtpRequest}, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof requestLinkOtp>>, TError,{data: LinkOtpRequest}, TContext> => {
+
+const mutationKey = ['requestLinkOtp'];
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+      
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof requestLinkOtp>>, {data: LinkOtpRequest}> = (props) => {
+          const {data} = props ?? {};
+
+          return  requestLinkOtp(data,requestOptions)
+        }
+
+        
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type RequestLinkOtpMutationResult = NonNullable<Awaited<ReturnType<typeof requestLinkOtp>>>
+    export type RequestLinkOtpMutationBody = LinkOtpRequest
+    export type RequestLinkOtpMutationError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>
+
+    export const useRequestLinkOtp = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof requestLinkOtp>>, TError,{data: LinkOtpRequest}, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof requestLinkOtp>>,
+        TError,
+        {data: LinkOtpRequest},
+        TContext
+      > => {
+
+      const mutationOptions = getRequestLinkOtpMutationOptions(options);
+
+      return useMutation(mutationOptions, queryClient);
+    }
+    
+export const renameLine = (
+    msisdn: string,
+    lineLabel: LineLabel,
+ options?: SecondParameter<typeof sendRequest>,) => {
+      
+      
+      return sendRequest<void>(
+      {url: `/lines/${msisdn}`, method: 'PATCH',
+      headers: {'Content-Type': 'application/json', },
+      data: lineLabel
+    },
+      options);
+    }
+  
+
+
+export const getRenameLineMutationOptions = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof renameLine>>, TError,{msisdn: string;data: LineLabel}, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof renameLine>>, TError,{msisdn: string;data: LineLabel}, TContext> => {
+
+const mutationKey = ['renameLine'];
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+      
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof renameLine>>, {msisdn: string;data: LineLabel}> = (props) => {
+          const {msisdn,data} = props ?? {};
+
+          return  renameLine(msisdn,data,requestOptions)
+        }
+
+        
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type RenameLineMutationResult = NonNullable<Awaited<ReturnType<typeof renameLine>>>
+    export type RenameLineMutationBody = LineLabel
+    export type RenameLineMutationError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>
+
+    export const useRenameLine = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof renameLine>>, TError,{msisdn: string;data: LineLabel}, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof renameLine>>,
+        TError,
+        {msisdn: string;data: LineLabel},
+        TContext
+      > => {
+
+      const mutationOptions = getRenameLineMutationOptions(options);
+
+      return useMutation(mutationOptions, queryClient);
+    }
+    
+export const unlinkLine = (
+    msisdn: string,
+ options?: SecondParameter<typeof sendRequest>,) => {
+      
+      
+      return sendRequest<void>(
+      {url: `/lines/${msisdn}`, method: 'DELETE'
+    },
+      options);
+    }
+  
+
+
+export const getUnlinkLineMutationOptions = <TError = ErrorType<DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof unlinkLine>>, TError,{msisdn: string}, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof unlinkLine>>, TError,{msisdn: string}, TContext> => {
+
+const mutationKey = ['unlinkLine'];
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+      
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof unlinkLine>>, {msisdn: string}> = (props) => {
+          const {msisdn} = props ?? {};
+
+          return  unlinkLine(msisdn,requestOptions)
+        }
+
+        
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type UnlinkLineMutationResult = NonNullable<Awaited<ReturnType<typeof unlinkLine>>>
+    
+    export type UnlinkLineMutationError = ErrorType<DefaultErrorResponse>
+
+    export const useUnlinkLine = <TError = ErrorType<DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof unlinkLine>>, TError,{msisdn: string}, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof unlinkLine>>,
+        TError,
+        {msisdn: string},
+        TContext
+      > => {
+
+      const mutationOptions = getUnlinkLineMutationOptions(options);
+
+      return useMutation(mutationOptions, queryClient);
+    }
+    
 export const listPackages = (
     msisdn: string,
  options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
@@ -2735,6 +3138,154 @@ export function useListPackages<TData = Awaited<ReturnType<typeof listPackages>>
 
 
 
+/**
+ * @summary List the accounts that have linked the primary line.
+ */
+export const listLineGrants = (
+    
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<LineGrantList>(
+      {url: `/line-grants`, method: 'GET', signal
+    },
+      options);
+    }
+  
+
+
+
+export const getListLineGrantsQueryKey = () => {
+    return [
+    `/line-grants`
+    ] as const;
+    }
+
+    
+export const getListLineGrantsQueryOptions = <TData = Awaited<ReturnType<typeof listLineGrants>>, TError = ErrorType<DefaultErrorResponse>>( options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listLineGrants>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListLineGrantsQueryKey();
+
+  
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listLineGrants>>> = ({ signal }) => listLineGrants(requestOptions, signal);
+
+      
+
+      
+
+   return  { queryKey, queryFn, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listLineGrants>>, TError, TData> & { queryKey: DataTag<QueryKey, TData, TError> }
+}
+
+export type ListLineGrantsQueryResult = NonNullable<Awaited<ReturnType<typeof listLineGrants>>>
+export type ListLineGrantsQueryError = ErrorType<DefaultErrorResponse>
+
+
+export function useListLineGrants<TData = Awaited<ReturnType<typeof listLineGrants>>, TError = ErrorType<DefaultErrorResponse>>(
+  options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listLineGrants>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listLineGrants>>,
+          TError,
+          Awaited<ReturnType<typeof listLineGrants>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+export function useListLineGrants<TData = Awaited<ReturnType<typeof listLineGrants>>, TError = ErrorType<DefaultErrorResponse>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listLineGrants>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listLineGrants>>,
+          TError,
+          Awaited<ReturnType<typeof listLineGrants>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+export function useListLineGrants<TData = Awaited<ReturnType<typeof listLineGrants>>, TError = ErrorType<DefaultErrorResponse>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listLineGrants>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+/**
+ * @summary List the accounts that have linked the primary line.
+ */
+
+export function useListLineGrants<TData = Awaited<ReturnType<typeof listLineGrants>>, TError = ErrorType<DefaultErrorResponse>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listLineGrants>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient 
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> } {
+
+  const queryOptions = getListLineGrantsQueryOptions(options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> };
+
+  query.queryKey = queryOptions.queryKey ;
+
+  return query;
+}
+
+
+
+
+export const revokeLineGrant = (
+    grantId: string,
+ options?: SecondParameter<typeof sendRequest>,) => {
+      
+      
+      return sendRequest<void>(
+      {url: `/line-grants/${grantId}`, method: 'DELETE'
+    },
+      options);
+    }
+  
+
+
+export const getRevokeLineGrantMutationOptions = <TError = ErrorType<DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof revokeLineGrant>>, TError,{grantId: string}, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof revokeLineGrant>>, TError,{grantId: string}, TContext> => {
+
+const mutationKey = ['revokeLineGrant'];
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+      
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof revokeLineGrant>>, {grantId: string}> = (props) => {
+          const {grantId} = props ?? {};
+
+          return  revokeLineGrant(grantId,requestOptions)
+        }
+
+        
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type RevokeLineGrantMutationResult = NonNullable<Awaited<ReturnType<typeof revokeLineGrant>>>
+    
+    export type RevokeLineGrantMutationError = ErrorType<DefaultErrorResponse>
+
+    export const useRevokeLineGrant = <TError = ErrorType<DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof revokeLineGrant>>, TError,{grantId: string}, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof revokeLineGrant>>,
+        TError,
+        {grantId: string},
+        TContext
+      > => {
+
+      const mutationOptions = getRevokeLineGrantMutationOptions(options);
+
+      return useMutation(mutationOptions, queryClient);
+    }
+    
 export const lookUpMerchant = (
     merchantLookupRequest: MerchantLookupRequest,
  options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
@@ -3954,6 +4505,312 @@ const {mutation: mutationOptions, request: requestOptions} = options ?
       return useMutation(mutationOptions, queryClient);
     }
     
+/**
+ * @summary Credit points to a subscriber, once per `eventId`.
+ */
+export const creditPoints = (
+    pointsCredit: PointsCredit,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<PointsCreditResult>(
+      {url: `/operator/points`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: pointsCredit, signal
+    },
+      options);
+    }
+  
+
+
+export const getCreditPointsMutationOptions = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof creditPoints>>, TError,{data: PointsCredit}, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof creditPoints>>, TError,{data: PointsCredit}, TContext> => {
+
+const mutationKey = ['creditPoints'];
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+      
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof creditPoints>>, {data: PointsCredit}> = (props) => {
+          const {data} = props ?? {};
+
+          return  creditPoints(data,requestOptions)
+        }
+
+        
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type CreditPointsMutationResult = NonNullable<Awaited<ReturnType<typeof creditPoints>>>
+    export type CreditPointsMutationBody = PointsCredit
+    export type CreditPointsMutationError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>
+
+    /**
+ * @summary Credit points to a subscriber, once per `eventId`.
+ */
+export const useCreditPoints = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof creditPoints>>, TError,{data: PointsCredit}, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof creditPoints>>,
+        TError,
+        {data: PointsCredit},
+        TContext
+      > => {
+
+      const mutationOptions = getCreditPointsMutationOptions(options);
+
+      return useMutation(mutationOptions, queryClient);
+    }
+    
+export const listRewards = (
+    
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<RewardList>(
+      {url: `/rewards`, method: 'GET', signal
+    },
+      options);
+    }
+  
+
+
+
+export const getListRewardsQueryKey = () => {
+    return [
+    `/rewards`
+    ] as const;
+    }
+
+    
+export const getListRewardsQueryOptions = <TData = Awaited<ReturnType<typeof listRewards>>, TError = ErrorType<DefaultErrorResponse>>( options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listRewards>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListRewardsQueryKey();
+
+  
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listRewards>>> = ({ signal }) => listRewards(requestOptions, signal);
+
+      
+
+      
+
+   return  { queryKey, queryFn, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listRewards>>, TError, TData> & { queryKey: DataTag<QueryKey, TData, TError> }
+}
+
+export type ListRewardsQueryResult = NonNullable<Awaited<ReturnType<typeof listRewards>>>
+export type ListRewardsQueryError = ErrorType<DefaultErrorResponse>
+
+
+export function useListRewards<TData = Awaited<ReturnType<typeof listRewards>>, TError = ErrorType<DefaultErrorResponse>>(
+  options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listRewards>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listRewards>>,
+          TError,
+          Awaited<ReturnType<typeof listRewards>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+export function useListRewards<TData = Awaited<ReturnType<typeof listRewards>>, TError = ErrorType<DefaultErrorResponse>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listRewards>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listRewards>>,
+          TError,
+          Awaited<ReturnType<typeof listRewards>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+export function useListRewards<TData = Awaited<ReturnType<typeof listRewards>>, TError = ErrorType<DefaultErrorResponse>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listRewards>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+
+export function useListRewards<TData = Awaited<ReturnType<typeof listRewards>>, TError = ErrorType<DefaultErrorResponse>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listRewards>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient 
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> } {
+
+  const queryOptions = getListRewardsQueryOptions(options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> };
+
+  query.queryKey = queryOptions.queryKey ;
+
+  return query;
+}
+
+
+
+
+export const listPointsEntries = (
+    msisdn: string,
+    params?: ListPointsEntriesParams,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<PointsEntryPage>(
+      {url: `/lines/${msisdn}/points/entries`, method: 'GET',
+        params, signal
+    },
+      options);
+    }
+  
+
+
+
+export const getListPointsEntriesQueryKey = (msisdn?: string,
+    params?: ListPointsEntriesParams,) => {
+    return [
+    `/lines/${msisdn}/points/entries`, ...(params ? [params]: [])
+    ] as const;
+    }
+
+    
+export const getListPointsEntriesQueryOptions = <TData = Awaited<ReturnType<typeof listPointsEntries>>, TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>>(msisdn: string,
+    params?: ListPointsEntriesParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listPointsEntries>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListPointsEntriesQueryKey(msisdn,params);
+
+  
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listPointsEntries>>> = ({ signal }) => listPointsEntries(msisdn,params, requestOptions, signal);
+
+      
+
+      
+
+   return  { queryKey, queryFn, enabled: !!(msisdn), ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listPointsEntries>>, TError, TData> & { queryKey: DataTag<QueryKey, TData, TError> }
+}
+
+export type ListPointsEntriesQueryResult = NonNullable<Awaited<ReturnType<typeof listPointsEntries>>>
+export type ListPointsEntriesQueryError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>
+
+
+export function useListPointsEntries<TData = Awaited<ReturnType<typeof listPointsEntries>>, TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>>(
+ msisdn: string,
+    params: undefined |  ListPointsEntriesParams, options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listPointsEntries>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listPointsEntries>>,
+          TError,
+          Awaited<ReturnType<typeof listPointsEntries>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+export function useListPointsEntries<TData = Awaited<ReturnType<typeof listPointsEntries>>, TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>>(
+ msisdn: string,
+    params?: ListPointsEntriesParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listPointsEntries>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listPointsEntries>>,
+          TError,
+          Awaited<ReturnType<typeof listPointsEntries>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+export function useListPointsEntries<TData = Awaited<ReturnType<typeof listPointsEntries>>, TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>>(
+ msisdn: string,
+    params?: ListPointsEntriesParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listPointsEntries>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+
+export function useListPointsEntries<TData = Awaited<ReturnType<typeof listPointsEntries>>, TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>>(
+ msisdn: string,
+    params?: ListPointsEntriesParams, options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listPointsEntries>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient 
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> } {
+
+  const queryOptions = getListPointsEntriesQueryOptions(msisdn,params,options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> };
+
+  query.queryKey = queryOptions.queryKey ;
+
+  return query;
+}
+
+
+
+
+export const exchangePoints = (
+    msisdn: string,
+    exchangeRequest: ExchangeRequest,
+    headers: ExchangePointsHeaders,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<PointsExchange>(
+      {url: `/lines/${msisdn}/points/exchanges`, method: 'POST',
+      headers: {'Content-Type': 'application/json', ...headers},
+      data: exchangeRequest, signal
+    },
+      options);
+    }
+  
+
+
+export const getExchangePointsMutationOptions = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof exchangePoints>>, TError,{msisdn: string;data: ExchangeRequest;headers: ExchangePointsHeaders}, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof exchangePoints>>, TError,{msisdn: string;data: ExchangeRequest;headers: ExchangePointsHeaders}, TContext> => {
+
+const mutationKey = ['exchangePoints'];
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+      
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof exchangePoints>>, {msisdn: string;data: ExchangeRequest;headers: ExchangePointsHeaders}> = (props) => {
+          const {msisdn,data,headers} = props ?? {};
+
+          return  exchangePoints(msisdn,data,headers,requestOptions)
+        }
+
+        
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type ExchangePointsMutationResult = NonNullable<Awaited<ReturnType<typeof exchangePoints>>>
+    export type ExchangePointsMutationBody = ExchangeRequest
+    export type ExchangePointsMutationError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>
+
+    export const useExchangePoints = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof exchangePoints>>, TError,{msisdn: string;data: ExchangeRequest;headers: ExchangePointsHeaders}, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof exchangePoints>>,
+        TError,
+        {msisdn: string;data: ExchangeRequest;headers: ExchangePointsHeaders},
+        TContext
+      > => {
+
+      const mutationOptions = getExchangePointsMutationOptions(options);
+
+      return useMutation(mutationOptions, queryClient);
+    }
+    
 export const getProfile = (
     
  options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
@@ -4094,6 +4951,435 @@ const {mutation: mutationOptions, request: requestOptions} = options ?
       > => {
 
       const mutationOptions = getUpdateProfileMutationOptions(options);
+
+      return useMutation(mutationOptions, queryClient);
+    }
+    
+export const requestEmailOtp = (
+    emailAddress: EmailAddress,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<OtpChallenge>(
+      {url: `/profile/email/otp`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: emailAddress, signal
+    },
+      options);
+    }
+  
+
+
+export const getRequestEmailOtpMutationOptions = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof requestEmailOtp>>, TError,{data: EmailAddress}, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof requestEmailOtp>>, TError,{data: EmailAddress}, TContext> => {
+
+const mutationKey = ['requestEmailOtp'];
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+      
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof requestEmailOtp>>, {data: EmailAddress}> = (props) => {
+          const {data} = props ?? {};
+
+          return  requestEmailOtp(data,requestOptions)
+        }
+
+        
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type RequestEmailOtpMutationResult = NonNullable<Awaited<ReturnType<typeof requestEmailOtp>>>
+    export type RequestEmailOtpMutationBody = EmailAddress
+    export type RequestEmailOtpMutationError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>
+
+    export const useRequestEmailOtp = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof requestEmailOtp>>, TError,{data: EmailAddress}, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof requestEmailOtp>>,
+        TError,
+        {data: EmailAddress},
+        TContext
+      > => {
+
+      const mutationOptions = getRequestEmailOtpMutationOptions(options);
+
+      return useMutation(mutationOptions, queryClient);
+    }
+    
+export const confirmEmail = (
+    emailConfirmation: EmailConfirmation,
+ options?: SecondParameter<typeof sendRequest>,) => {
+      
+      
+      return sendRequest<Profile>(
+      {url: `/profile/email`, method: 'PUT',
+      headers: {'Content-Type': 'application/json', },
+      data: emailConfirmation
+    },
+      options);
+    }
+  
+
+
+export const getConfirmEmailMutationOptions = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof confirmEmail>>, TError,{data: EmailConfirmation}, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof confirmEmail>>, TError,{data: EmailConfirmation}, TContext> => {
+
+const mutationKey = ['confirmEmail'];
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+      
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof confirmEmail>>, {data: EmailConfirmation}> = (props) => {
+          const {data} = props ?? {};
+
+          return  confirmEmail(data,requestOptions)
+        }
+
+        
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type ConfirmEmailMutationResult = NonNullable<Awaited<ReturnType<typeof confirmEmail>>>
+    export type ConfirmEmailMutationBody = EmailConfirmation
+    export type ConfirmEmailMutationError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>
+
+    export const useConfirmEmail = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof confirmEmail>>, TError,{data: EmailConfirmation}, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof confirmEmail>>,
+        TError,
+        {data: EmailConfirmation},
+        TContext
+      > => {
+
+      const mutationOptions = getConfirmEmailMutationOptions(options);
+
+      return useMutation(mutationOptions, queryClient);
+    }
+    
+export const removeEmail = (
+    
+ options?: SecondParameter<typeof sendRequest>,) => {
+      
+      
+      return sendRequest<Profile>(
+      {url: `/profile/email`, method: 'DELETE'
+    },
+      options);
+    }
+  
+
+
+export const getRemoveEmailMutationOptions = <TError = ErrorType<DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof removeEmail>>, TError,void, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof removeEmail>>, TError,void, TContext> => {
+
+const mutationKey = ['removeEmail'];
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+      
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof removeEmail>>, void> = () => {
+          
+
+          return  removeEmail(requestOptions)
+        }
+
+        
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type RemoveEmailMutationResult = NonNullable<Awaited<ReturnType<typeof removeEmail>>>
+    
+    export type RemoveEmailMutationError = ErrorType<DefaultErrorResponse>
+
+    export const useRemoveEmail = <TError = ErrorType<DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof removeEmail>>, TError,void, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof removeEmail>>,
+        TError,
+        void,
+        TContext
+      > => {
+
+      const mutationOptions = getRemoveEmailMutationOptions(options);
+
+      return useMutation(mutationOptions, queryClient);
+    }
+    
+export const sendReceiptEmail = (
+    transactionId: string,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<EmailAddress>(
+      {url: `/payments/${transactionId}/receipt-email`, method: 'POST', signal
+    },
+      options);
+    }
+  
+
+
+export const getSendReceiptEmailMutationOptions = <TError = ErrorType<DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof sendReceiptEmail>>, TError,{transactionId: string}, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof sendReceiptEmail>>, TError,{transactionId: string}, TContext> => {
+
+const mutationKey = ['sendReceiptEmail'];
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+      
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof sendReceiptEmail>>, {transactionId: string}> = (props) => {
+          const {transactionId} = props ?? {};
+
+          return  sendReceiptEmail(transactionId,requestOptions)
+        }
+
+        
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type SendReceiptEmailMutationResult = NonNullable<Awaited<ReturnType<typeof sendReceiptEmail>>>
+    
+    export type SendReceiptEmailMutationError = ErrorType<DefaultErrorResponse>
+
+    export const useSendReceiptEmail = <TError = ErrorType<DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof sendReceiptEmail>>, TError,{transactionId: string}, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof sendReceiptEmail>>,
+        TError,
+        {transactionId: string},
+        TContext
+      > => {
+
+      const mutationOptions = getSendReceiptEmailMutationOptions(options);
+
+      return useMutation(mutationOptions, queryClient);
+    }
+    
+export const listDevices = (
+    
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<DeviceList>(
+      {url: `/devices`, method: 'GET', signal
+    },
+      options);
+    }
+  
+
+
+
+export const getListDevicesQueryKey = () => {
+    return [
+    `/devices`
+    ] as const;
+    }
+
+    
+export const getListDevicesQueryOptions = <TData = Awaited<ReturnType<typeof listDevices>>, TError = ErrorType<DefaultErrorResponse>>( options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listDevices>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListDevicesQueryKey();
+
+  
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listDevices>>> = ({ signal }) => listDevices(requestOptions, signal);
+
+      
+
+      
+
+   return  { queryKey, queryFn, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listDevices>>, TError, TData> & { queryKey: DataTag<QueryKey, TData, TError> }
+}
+
+export type ListDevicesQueryResult = NonNullable<Awaited<ReturnType<typeof listDevices>>>
+export type ListDevicesQueryError = ErrorType<DefaultErrorResponse>
+
+
+export function useListDevices<TData = Awaited<ReturnType<typeof listDevices>>, TError = ErrorType<DefaultErrorResponse>>(
+  options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listDevices>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listDevices>>,
+          TError,
+          Awaited<ReturnType<typeof listDevices>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+export function useListDevices<TData = Awaited<ReturnType<typeof listDevices>>, TError = ErrorType<DefaultErrorResponse>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listDevices>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listDevices>>,
+          TError,
+          Awaited<ReturnType<typeof listDevices>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+export function useListDevices<TData = Awaited<ReturnType<typeof listDevices>>, TError = ErrorType<DefaultErrorResponse>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listDevices>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+
+export function useListDevices<TData = Awaited<ReturnType<typeof listDevices>>, TError = ErrorType<DefaultErrorResponse>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listDevices>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient 
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> } {
+
+  const queryOptions = getListDevicesQueryOptions(options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> };
+
+  query.queryKey = queryOptions.queryKey ;
+
+  return query;
+}
+
+
+
+
+export const signOutDevice = (
+    deviceId: string,
+ options?: SecondParameter<typeof sendRequest>,) => {
+      
+      
+      return sendRequest<void>(
+      {url: `/devices/${deviceId}`, method: 'DELETE'
+    },
+      options);
+    }
+  
+
+
+export const getSignOutDeviceMutationOptions = <TError = ErrorType<DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof signOutDevice>>, TError,{deviceId: string}, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof signOutDevice>>, TError,{deviceId: string}, TContext> => {
+
+const mutationKey = ['signOutDevice'];
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+      
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof signOutDevice>>, {deviceId: string}> = (props) => {
+          const {deviceId} = props ?? {};
+
+          return  signOutDevice(deviceId,requestOptions)
+        }
+
+        
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type SignOutDeviceMutationResult = NonNullable<Awaited<ReturnType<typeof signOutDevice>>>
+    
+    export type SignOutDeviceMutationError = ErrorType<DefaultErrorResponse>
+
+    export const useSignOutDevice = <TError = ErrorType<DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof signOutDevice>>, TError,{deviceId: string}, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof signOutDevice>>,
+        TError,
+        {deviceId: string},
+        TContext
+      > => {
+
+      const mutationOptions = getSignOutDeviceMutationOptions(options);
+
+      return useMutation(mutationOptions, queryClient);
+    }
+    
+export const signOutOtherDevices = (
+    
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<void>(
+      {url: `/devices/sign-out-others`, method: 'POST', signal
+    },
+      options);
+    }
+  
+
+
+export const getSignOutOtherDevicesMutationOptions = <TError = ErrorType<DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof signOutOtherDevices>>, TError,void, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof signOutOtherDevices>>, TError,void, TContext> => {
+
+const mutationKey = ['signOutOtherDevices'];
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+      
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof signOutOtherDevices>>, void> = () => {
+          
+
+          return  signOutOtherDevices(requestOptions)
+        }
+
+        
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type SignOutOtherDevicesMutationResult = NonNullable<Awaited<ReturnType<typeof signOutOtherDevices>>>
+    
+    export type SignOutOtherDevicesMutationError = ErrorType<DefaultErrorResponse>
+
+    export const useSignOutOtherDevices = <TError = ErrorType<DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof signOutOtherDevices>>, TError,void, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof signOutOtherDevices>>,
+        TError,
+        void,
+        TContext
+      > => {
+
+      const mutationOptions = getSignOutOtherDevicesMutationOptions(options);
 
       return useMutation(mutationOptions, queryClient);
     }

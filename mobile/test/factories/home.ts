@@ -25,6 +25,7 @@ export function createHome({
       { id: "voice", type: "voice", unit: "min", total: 500, remaining: 412, expiresAt },
     ],
     wallet: { id: accountId, accountId, balance, cashbackBalance: "18.75", currency: "TJS" },
+    points: { balance: 2340, earnedThisMonth: 180 },
     unreadNotificationCount: 0,
     ...overrides,
   };

@@ -15,6 +15,8 @@ class Account(Model):
     # Set only once its owner has entered the code that was mailed to it.
     email: Mapped[str | None]
     language: Mapped[str]
+    # The subscriber of the primary line that the account lost; an operator route finds it by this.
+    detached_subscriber_id: Mapped[str | None] = mapped_column(index=True)
     created_at: Mapped[CreationTime]
 
 

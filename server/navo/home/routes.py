@@ -5,6 +5,7 @@ from navo.ledger.service import get_wallet
 from navo.lines.service import get_line, get_primary_line
 from navo.lines.snapshots import load_line_state
 from navo.notifications.service import count_unread_notifications
+from navo.points.service import get_points_balance, sum_points_earned_this_month
 
 blueprint = create_user_blueprint("home")
 
@@ -21,5 +22,9 @@ def get_home(msisdn: str | None = None) -> JsonObject:
         "line": state,
         "packages": state.subscriber.packages,
         "wallet": get_wallet(account.id),
+        "points": {
+            "balance": get_points_balance(line.subscriber_id),
+            "earned_this_month": sum_points_earned_this_month(line.subscriber_id),
+        },
         "unread_notification_count": count_unread_notifications(account.id),
     }

@@ -2,6 +2,7 @@ from marshmallow import fields
 
 from navo.ledger.schemas import WalletSchema
 from navo.lines.schemas import LineSchema, PackageSchema
+from navo.points.schemas import PointsSchema
 from navo.schemas import ApiSchema, MsisdnField
 
 
@@ -13,4 +14,5 @@ class HomeSchema(ApiSchema):
     line = fields.Nested(LineSchema, required=True)
     packages = fields.List(fields.Nested(PackageSchema), required=True)
     wallet = fields.Nested(WalletSchema, required=True)
+    points = fields.Nested(PointsSchema, required=True)
     unread_notification_count = fields.Integer(required=True)

@@ -1,9 +1,9 @@
 """Who holds a number. Billing decides, because a number can pass to a new subscriber."""
 
 from flask_babel import gettext
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, update
 
-from navo.accounts.models import Session
+from navo.accounts.models import Account, Session
 from navo.accounts.sessions import revoke_sessions
 from navo.database import db, release_connection
 from navo.errors import ApiError
@@ -34,6 +34,11 @@ def detach_line(line: Line) -> None:
     """Remove the line and commit. An account that loses its primary line keeps only its money."""
     if line.is_primary:
         db.session.execute(delete(Line).where(Line.account_id == line.account_id))
+        db.session.execute(
+            update(Account)
+            .filter_by(id=line.account_id)
+            .values(detached_subscriber_id=line.subscriber_id)
+        )
         revoke_sessions(Session.account_id == line.account_id)
     else:
         db.session.execute(delete(Line).where(Line.id == line.id))

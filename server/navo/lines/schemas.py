@@ -1,6 +1,8 @@
 from marshmallow import fields, validate
 
-from navo.schemas import AmountField, ApiSchema
+from navo.schemas import AmountField, ApiSchema, MsisdnField, SixDigitCodeField, TextField
+
+MAX_LABEL_LENGTH = 30
 
 
 class TariffFeeSchema(ApiSchema):
@@ -42,3 +44,41 @@ class PackageListSchema(ApiSchema):
     )
     updated_at = fields.DateTime(required=True, attribute="line.snapshot_at")
     is_stale = fields.Boolean(required=True)
+
+
+class LineListSchema(ApiSchema):
+    items = fields.List(fields.Nested(LineSchema), required=True)
+    max_count = fields.Integer(required=True)
+
+
+class LinkOtpRequestSchema(ApiSchema):
+    msisdn = MsisdnField(required=True)
+
+
+class LinkRequestSchema(LinkOtpRequestSchema):
+    otp = SixDigitCodeField(required=True)
+    label = TextField(MAX_LABEL_LENGTH, min_length=0)
+
+
+class LineLabelSchema(ApiSchema):
+    label = TextField(MAX_LABEL_LENGTH, min_length=0, required=True)
+
+
+class LineGrantSchema(ApiSchema):
+    id = fields.UUID(required=True)
+    msisdn = fields.String(required=True)
+    name = fields.String(required=True, allow_none=True)
+    created_at = fields.DateTime(required=True)
+
+
+class LineGrantListSchema(ApiSchema):
+    items = fields.List(fields.Nested(LineGrantSchema), required=True)
+
+
+class AccountRecoveryRequestSchema(ApiSchema):
+    previous_subscriber_id = TextField(100, required=True)
+    msisdn = MsisdnField(required=True)
+
+
+class AccountRecoverySchema(ApiSchema):
+    account_id = fields.UUID(required=True)

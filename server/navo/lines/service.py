@@ -1,6 +1,7 @@
 import uuid
+from collections.abc import Sequence
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 
 from navo.database import db
 from navo.errors import NotFoundError, UnauthorizedError
@@ -37,3 +38,18 @@ def get_primary_line(account_id: uuid.UUID) -> Line:
 
 def find_primary_line(msisdn: str) -> Line | None:
     return db.session.scalar(select(Line).where(Line.msisdn == msisdn, Line.is_primary))
+
+
+def list_lines(account_id: uuid.UUID) -> Sequence[Line]:
+    """Return the primary line, then the linked lines from oldest to newest."""
+    return db.session.scalars(
+        select(Line)
+        .filter_by(account_id=account_id)
+        .order_by(Line.is_primary.desc(), Line.created_at)
+        .execution_options(populate_existing=True)
+    ).all()
+
+
+def set_line_label(line: Line, label: str) -> None:
+    db.session.execute(update(Line).filter_by(id=line.id).values(label=label or None))
+    db.session.commit()
