@@ -6,6 +6,8 @@ import { type Language, LANGUAGES } from "@/constants/market";
 import { applyLanguage } from "@/utils/i18n";
 import { defineStoredValue } from "@/utils/storage";
 
+export const APPEARANCES = ["system", "light", "dark"] as const;
+
 const storedLanguage = defineStoredValue({
   scope: "device",
   name: "language",
@@ -16,7 +18,7 @@ const storedLanguage = defineStoredValue({
 export const storedAppearance = defineStoredValue({
   scope: "device",
   name: "appearance",
-  schema: z.enum(["system", "light", "dark"]),
+  schema: z.enum(APPEARANCES),
   defaultValue: "system",
 });
 

@@ -20,12 +20,10 @@ async function pickLibraryPhoto(width: number, height: number) {
     resize,
     renderAsync: async () => ({ saveAsync }),
   });
-  jest
-    .mocked(ImagePicker.launchImageLibraryAsync)
-    .mockResolvedValue({
-      canceled: false,
-      assets: [{ uri: "file:///original.heic", width, height }],
-    });
+  jest.mocked(ImagePicker.launchImageLibraryAsync).mockResolvedValue({
+    canceled: false,
+    assets: [{ uri: "file:///original.heic", width, height }],
+  });
   const photo = await devicePhotoService.pickPhoto("library");
   if (typeof photo === "string") throw new Error(`expected a photo: result=${photo}`);
   return photo;

@@ -2,15 +2,12 @@ import * as Device from "expo-device";
 import { Redirect, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform, StyleSheet } from "react-native";
+import { Platform } from "react-native";
 
 import { requestOtp, verifyOtp } from "@/api/generated/endpoints";
 import { Header } from "@/components/Header";
-import { OtpEntry } from "@/components/OtpEntry";
+import { OtpStep } from "@/components/OtpStep";
 import { ScrollScreen } from "@/components/Screen";
-import { Column, Row } from "@/components/Stack";
-import { Text } from "@/components/Text";
-import { TextLink } from "@/components/TextLink";
 import { startSession, storedInstallationId } from "@/context/session";
 import { goBack } from "@/utils/navigation";
 import { formatMsisdn } from "@/utils/phoneNumbers";
@@ -30,16 +27,9 @@ export function CodeScreen(): ReactElement {
   if (!msisdn || !resendAt) return <Redirect href="/sign-in" />;
   return (
     <ScrollScreen header={<Header title={t("auth.title")} />}>
-      <Column gap={8} style={styles.introduction}>
-        <Text role="heading" variant="heading" align="center">
-          {t("common.otp.title")}
-        </Text>
-        <Row gap={8} justify="center" style={styles.recipient}>
-          <Text color="muted">{t("common.otp.sentTo", { recipient: formatMsisdn(msisdn) })}</Text>
-          <TextLink label={t("common.change")} onPress={goBack} />
-        </Row>
-      </Column>
-      <OtpEntry
+      <OtpStep
+        recipient={formatMsisdn(msisdn)}
+        onChangeRecipient={goBack}
         resendAt={resendAt}
         verifyOtp={(otp) => signIn(msisdn, otp)}
         resendOtp={() => requestOtp({ msisdn })}
@@ -47,8 +37,3 @@ export function CodeScreen(): ReactElement {
     </ScrollScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  introduction: { paddingTop: 16, paddingBottom: 10 },
-  recipient: { flexWrap: "wrap" },
-});

@@ -1,12 +1,12 @@
 import { type Href, router } from "expo-router";
+import Bell from "lucide-react-native/icons/bell";
 import Eye from "lucide-react-native/icons/eye";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import type { Home, Line } from "@/api/generated/endpoints.schemas";
-import { Avatar } from "@/components/Avatar";
+import type { Home } from "@/api/generated/endpoints.schemas";
 import { Hero } from "@/components/Header";
 import { IconButton } from "@/components/IconButton";
 import { LargeAmount } from "@/components/LargeAmount";
@@ -16,37 +16,13 @@ import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { RADII } from "@/constants/theme";
 import { storedAreBalancesHidden } from "@/context/preferences";
-import { getLineName } from "@/features/lines/lineNames";
 import { useBalanceMask } from "@/hooks/useBalanceMask";
 import { useColors } from "@/hooks/useColors";
 import { useStoredValue } from "@/hooks/useStoredValue";
 import { formatNumber } from "@/utils/amounts";
 import { formatShortDate } from "@/utils/dates";
-import { formatMsisdn } from "@/utils/phoneNumbers";
 
-function LineIdentity({ line }: { line: Line | undefined }): ReactElement {
-  if (!line) {
-    return (
-      <Row grow gap={12}>
-        <Skeleton width={42} height={42} radius={21} isOnHeader />
-        <Skeleton width="60%" height={30} isOnHeader />
-      </Row>
-    );
-  }
-  return (
-    <Row grow gap={12}>
-      <Avatar name={getLineName(line)} isPrimary={line.isPrimary} />
-      <Column grow>
-        <Text weight="semibold" color="headerText">
-          {getLineName(line)}
-        </Text>
-        <Text variant="caption" color="headerMuted">
-          {formatMsisdn(line.msisdn)} · {line.tariffName}
-        </Text>
-      </Column>
-    </Row>
-  );
-}
+import { LineSelector } from "./LineSelector";
 
 interface BalanceTileProps {
   label: string;
@@ -82,14 +58,23 @@ export function HomeHero({ home }: { home: Home | undefined }): ReactElement {
   const maskBalance = useBalanceMask();
   const areBalancesHidden = useStoredValue(storedAreBalancesHidden);
   const nextFee = home?.line.nextFee;
+  const unreadCount = home?.unreadNotificationCount;
   return (
     <Hero>
       <Row gap={8}>
-        <LineIdentity line={home?.line} />
+        <LineSelector line={home?.line} />
         <IconButton
           icon={areBalancesHidden ? EyeOff : Eye}
           label={t(areBalancesHidden ? "home.showBalances" : "home.hideBalances")}
           onPress={() => void storedAreBalancesHidden.set(!areBalancesHidden)}
+        />
+        <IconButton
+          icon={Bell}
+          label={
+            unreadCount ? t("home.unreadNotifications", { unreadCount }) : t("notifications.title")
+          }
+          hasDot={!!unreadCount}
+          onPress={() => router.push("/notifications")}
         />
       </Row>
       <Row gap={8} align="flex-end" justify="space-between" style={styles.phoneBalance}>
@@ -118,6 +103,7 @@ export function HomeHero({ home }: { home: Home | undefined }): ReactElement {
           value={home?.wallet.cashbackBalance}
           href="/wallet"
         />
+        <BalanceTile label={t("points.title")} value={home?.points.balance} href="/points" />
       </Row>
     </Hero>
   );

@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -21,7 +22,10 @@ export function HomeScreen(): ReactElement {
       <CachedDataNotice query={home} />
       <StaleLineNotice snapshot={home.data?.line} />
       <QuickActions msisdn={home.data?.line.msisdn} />
-      <SectionHeader title={t("home.packages")} />
+      <SectionHeader
+        title={t("home.packages")}
+        action={{ label: t("usage.title"), onPress: () => router.push("/usage") }}
+      />
       <QueryView query={home} skeleton={<PackageGaugesSkeleton />}>
         {({ packages }) => <PackageGauges packages={packages} />}
       </QueryView>

@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import InfinityIcon from "lucide-react-native/icons/infinity";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -8,20 +9,14 @@ import { Card } from "@/components/Card";
 import { Skeleton } from "@/components/Skeleton";
 import { Column, Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
-import { CHART_COLORS } from "@/constants/theme";
+import { Touchable } from "@/components/Touchable";
 import { PACKAGE_TYPES, type PackageTotal, sumPackages } from "@/features/lines/packages";
+import { getGaugeColor } from "@/features/lines/packageStyles";
 import { useColors } from "@/hooks/useColors";
 import { formatNumber } from "@/utils/amounts";
 import { formatShortDate } from "@/utils/dates";
 
 import { GaugeRing } from "./GaugeRing";
-
-const LOW_FRACTION = 0.15;
-const GAUGE_COLORS = {
-  data: CHART_COLORS.blue,
-  voice: CHART_COLORS.amber,
-  sms: CHART_COLORS.green,
-};
 
 function getRemainingFraction(sum: PackageTotal | null): number {
   if (sum?.isUnlimited) return 1;
@@ -42,12 +37,16 @@ function PackageGauge({
   const total = sum?.isUnlimited
     ? t("lines.unlimited")
     : t("lines.ofTotal", { total: formatNumber(sum?.total ?? 0) });
+  const unit = t(`lines.units.${type}`);
+  const expiry = sum && t("lines.until", { date: formatShortDate(sum.expiresAt) });
+  const amount = sum?.isUnlimited ? total : `${remaining} ${unit} ${total}`;
   return (
-    <Column accessible grow align="center">
-      <GaugeRing
-        fraction={fraction}
-        color={fraction < LOW_FRACTION ? CHART_COLORS.red : GAUGE_COLORS[type]}
-      >
+    <Touchable
+      label={`${t(`lines.types.${type}`)}, ${sum ? `${amount}, ${expiry}` : t("lines.noPackage")}`}
+      onPress={() => router.push("/packages")}
+      style={styles.gauge}
+    >
+      <GaugeRing fraction={fraction} color={getGaugeColor(type, fraction)}>
         {sum?.isUnlimited ? (
           <InfinityIcon size={24} color={colors.text} />
         ) : (
@@ -61,7 +60,7 @@ function PackageGauge({
           </Text>
         )}
         <Text variant="small" color="muted" allowFontScaling={false}>
-          {t(`lines.units.${type}`)}
+          {unit}
         </Text>
       </GaugeRing>
       <Text variant="caption" weight="semibold" align="center" color={sum ? "text" : "muted"}>
@@ -69,10 +68,10 @@ function PackageGauge({
       </Text>
       {sum && (
         <Text variant="small" color="muted" align="center">
-          {t("lines.until", { date: formatShortDate(sum.expiresAt) })}
+          {expiry}
         </Text>
       )}
-    </Column>
+    </Touchable>
   );
 }
 
@@ -111,4 +110,7 @@ export function PackageGaugesSkeleton(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ remaining: { letterSpacing: -0.4 } });
+const styles = StyleSheet.create({
+  gauge: { flex: 1, alignItems: "center" },
+  remaining: { letterSpacing: -0.4 },
+});

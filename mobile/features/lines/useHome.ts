@@ -14,9 +14,10 @@ export const storedActiveMsisdn = defineStoredValue({
   defaultValue: null,
 });
 
-/** The active line with its packages, and the account's wallet. */
-export function useHome(): UseQueryResult<Home> {
-  const msisdn = useStoredValue(storedActiveMsisdn);
+/** A line with its packages and points, and the account's wallet. The default is the active line. */
+export function useHome(requestedMsisdn?: string): UseQueryResult<Home> {
+  const activeMsisdn = useStoredValue(storedActiveMsisdn);
+  const msisdn = requestedMsisdn ?? activeMsisdn;
   return useGetHome<Home>(msisdn ? { msisdn } : undefined);
 }
 

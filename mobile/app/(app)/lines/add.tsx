@@ -1,0 +1,1 @@
+export { AddLineScreen as default } from "@/features/lines/AddLineScreen";

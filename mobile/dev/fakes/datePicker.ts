@@ -1,3 +1,0 @@
-import type { DatePickerService } from "@/services/datePicker";
-
-export const fakeDatePickerService: DatePickerService = {};

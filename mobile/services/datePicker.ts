@@ -1,3 +1,0 @@
-export type DatePickerService = object;
-
-export const deviceDatePickerService: DatePickerService = {};
