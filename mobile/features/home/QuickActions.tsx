@@ -1,6 +1,7 @@
 import { router } from "expo-router";
+import ArrowRightLeft from "lucide-react-native/icons/arrow-right-left";
 import Plus from "lucide-react-native/icons/plus";
-import ReceiptText from "lucide-react-native/icons/receipt-text";
+import ScanLine from "lucide-react-native/icons/scan-line";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -22,11 +23,18 @@ export function QuickActions({ msisdn }: { msisdn: string | undefined }): ReactE
           onPress={() => router.push({ pathname: "/top-up", params: { msisdn } })}
         />
         <ActionTile
-          icon={ReceiptText}
+          icon={ArrowRightLeft}
           tone="blue"
-          label={t("home.pay")}
+          label={t("transfer.title")}
           isDisabled={isOffline}
-          onPress={() => router.push("/providers")}
+          onPress={() => router.push("/transfer")}
+        />
+        <ActionTile
+          icon={ScanLine}
+          tone="violet"
+          label={t("qr.title")}
+          isDisabled={isOffline}
+          onPress={() => router.push("/qr")}
         />
       </ActionRow>
     </Card>

@@ -1,4 +1,3 @@
-import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -8,18 +7,20 @@ import { Card } from "@/components/Card";
 import { DetailRow } from "@/components/DetailRow";
 import { LargeAmount } from "@/components/LargeAmount";
 import { ErrorNotice, Notice } from "@/components/Notice";
+import { OtpEntry } from "@/components/OtpEntry";
 import { Sheet, type SheetControls } from "@/components/Sheet";
 import { Column } from "@/components/Stack";
 import { Text } from "@/components/Text";
+import { useCountdown } from "@/hooks/useCountdown";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { formatMoney, formatNumber } from "@/utils/amounts";
 import { formatTime } from "@/utils/dates";
-import { playErrorHaptic, playTapHaptic } from "@/utils/haptics";
 
-import { describeCounterparty, listOperationDetails } from "./descriptions";
+import { describeAction, describeCounterparty, listOperationDetails } from "./descriptions";
 import { OperationTile } from "./OperationTile";
-import { openReceipt } from "./openReceipt";
-import { abandonSubmissions, submitQuote } from "./submissions";
+import { PinPrompt } from "./PinPrompt";
+import { RateCountdown } from "./RateCountdown";
+import { useConfirmation } from "./useConfirmation";
 import type { QuoteQuery } from "./useQuote";
 
 function QuoteSummary({ quote }: { quote: Quote }): ReactElement {
@@ -55,50 +56,76 @@ export function ConfirmationSheet({
 }: SheetControls & { quote: QuoteQuery }): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const submission = useMutation({
-    mutationFn: (confirmedQuote: Quote) => submitQuote(confirmedQuote.id),
-    onMutate: playTapHaptic,
-    onSuccess: (transaction) => {
-      onClose();
-      openReceipt(transaction);
-    },
-    onError: (error) => {
-      playErrorHaptic();
-      // The user sees the new figures, and confirms again.
-      if (error.isRefusal) quote.refetch();
-    },
-  });
-  const isOutcomeUnknown = submission.isError && !submission.error.isRefusal;
-  // A retry must send the quote that the unanswered request sent.
-  const shownQuote = isOutcomeUnknown || submission.isPending ? submission.variables : quote.data;
+  const confirmation = useConfirmation(quote, onClose);
+  const { acceptedQuote, step, otpResendAt, isBusy, isOutcomeUnknown } = confirmation;
+  const shownQuote = acceptedQuote ?? quote.data;
+  const isExpired = useCountdown(isOpen ? shownQuote?.expiresAt : undefined) === 0 && isOpen;
 
-  function closeSheet(): void {
-    abandonSubmissions();
-    submission.reset();
-    onClose();
+  function renderButton(currentQuote: Quote): ReactElement {
+    const isLoading = isBusy || quote.isLoading;
+    const accept = (): void => confirmation.accept(currentQuote);
+    if (isOutcomeUnknown) return <Button label={t("common.retry")} onPress={accept} />;
+    return (
+      <Button
+        label={isExpired ? t("payment.requote") : describeAction(currentQuote)}
+        isLoading={isLoading}
+        isDisabled={!isOnline || quote.isShortOfFunds}
+        onPress={isExpired ? quote.refetch : accept}
+      />
+    );
+  }
+
+  function renderStep(currentQuote: Quote): ReactElement {
+    const purpose = `${formatMoney(currentQuote.total)} · ${describeCounterparty(currentQuote)}`;
+    if (step === "pin") {
+      return (
+        <PinPrompt
+          message={purpose}
+          submitPin={(pin) => confirmation.submit(currentQuote, { pin })}
+        />
+      );
+    }
+    if (step === "otp" && otpResendAt) {
+      return (
+        <Column gap={20}>
+          <Column gap={6}>
+            <Text role="heading" variant="heading" align="center">
+              {t("payment.otpTitle")}
+            </Text>
+            <Text color="muted" align="center">
+              {purpose}
+            </Text>
+          </Column>
+          <OtpEntry
+            resendAt={otpResendAt}
+            verifyOtp={(otp) => confirmation.submit(currentQuote, { otp })}
+            resendOtp={() => confirmation.resendOtp(currentQuote)}
+          />
+        </Column>
+      );
+    }
+    return (
+      <>
+        <QuoteSummary quote={currentQuote} />
+        {currentQuote.destination.conversion && !acceptedQuote && (
+          <RateCountdown expiresAt={currentQuote.expiresAt} />
+        )}
+        {isOutcomeUnknown ? (
+          <Notice tone="red" message={t("payment.outcomeUnknown")} />
+        ) : (
+          <ErrorNotice error={confirmation.error} />
+        )}
+        {renderButton(currentQuote)}
+      </>
+    );
   }
 
   return (
-    <Sheet isOpen={isOpen} onClose={closeSheet} isLocked={submission.isPending}>
-      {shownQuote && <QuoteSummary quote={shownQuote} />}
-      {isOutcomeUnknown ? (
-        <Notice tone="red" message={t("payment.outcomeUnknown")} />
+    <Sheet isOpen={isOpen} onClose={confirmation.close} isLocked={isBusy}>
+      {shownQuote ? (
+        renderStep(shownQuote)
       ) : (
-        <ErrorNotice error={quote.error ?? submission.error} onRetry={quote.refetch} />
-      )}
-      {shownQuote && (
-        <Button
-          label={
-            isOutcomeUnknown
-              ? t("common.retry")
-              : t(shownQuote.direction === "in" ? "payment.move" : "payment.pay", {
-                  amount: formatMoney(shownQuote.total),
-                })
-          }
-          isLoading={submission.isPending || quote.isLoading}
-          isDisabled={!isOutcomeUnknown && (!isOnline || quote.isShortOfFunds)}
-          onPress={() => submission.mutate(shownQuote)}
-        />
+        <ErrorNotice error={quote.error} onRetry={quote.refetch} />
       )}
     </Sheet>
   );

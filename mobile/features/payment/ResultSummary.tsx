@@ -11,7 +11,7 @@ import { ANIMATION_DURATION_MS } from "@/constants/theme";
 import { useColors } from "@/hooks/useColors";
 import { formatNumber } from "@/utils/amounts";
 
-import { describeCounterparty } from "./descriptions";
+import { describeCounterparty, isOutgoingTransfer } from "./descriptions";
 import { getResult, RESULT_STYLES } from "./results";
 
 /** The mark, status and total at the top of a receipt. */
@@ -20,7 +20,8 @@ export function ResultSummary({ transaction }: { transaction: Transaction }): Re
   const colors = useColors();
   const result = getResult(transaction);
   const { icon: Icon, color } = RESULT_STYLES[result];
-  const title = t(`payment.results.${result}`);
+  const isSent = result === "success" && isOutgoingTransfer(transaction);
+  const title = t(isSent ? "payment.sent" : `payment.results.${result}`);
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
   return (
     <Column align="center" gap={4} style={styles.summary}>

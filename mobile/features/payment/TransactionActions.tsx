@@ -7,9 +7,10 @@ import { useTranslation } from "react-i18next";
 import type { Transaction } from "@/api/generated/endpoints.schemas";
 import { ActionRow, ActionTile } from "@/components/ActionTile";
 import { Card } from "@/components/Card";
+import { Text } from "@/components/Text";
 import { useIsOnline } from "@/hooks/useIsOnline";
 
-import { getRepeatRoute } from "./repeatRoutes";
+import { getRepeatRestriction, getRepeatRoute } from "./repeatRoutes";
 import { useReceiptSharing } from "./useReceiptSharing";
 
 export function TransactionActions({ transaction }: { transaction: Transaction }): ReactElement {
@@ -17,6 +18,7 @@ export function TransactionActions({ transaction }: { transaction: Transaction }
   const isOnline = useIsOnline();
   const { share, isSharing } = useReceiptSharing(transaction);
   const repeatRoute = getRepeatRoute(transaction);
+  const repeatRestriction = getRepeatRestriction(transaction);
   return (
     <Card>
       <ActionRow>
@@ -35,6 +37,11 @@ export function TransactionActions({ transaction }: { transaction: Transaction }
           onPress={() => repeatRoute && router.push(repeatRoute)}
         />
       </ActionRow>
+      {repeatRestriction && (
+        <Text variant="caption" color="muted" align="center">
+          {t(`payment.repeatRestrictions.${repeatRestriction}`)}
+        </Text>
+      )}
     </Card>
   );
 }

@@ -1,5 +1,6 @@
-import type { Quote, Source, Transaction } from "@/api/generated/endpoints.schemas";
+import type { Conversion, Quote, Source, Transaction } from "@/api/generated/endpoints.schemas";
 import type { Detail } from "@/components/DetailRow";
+import { CURRENCY } from "@/constants/market";
 import { formatAccountNumber } from "@/utils/accountNumbers";
 import { formatMoney, isPositiveAmount } from "@/utils/amounts";
 import { formatDateTime } from "@/utils/dates";
@@ -11,7 +12,26 @@ export function describeCounterparty({ counterparty, accountNumber }: Operation)
   return accountNumber ? `${counterparty} · ${formatAccountNumber(accountNumber)}` : counterparty;
 }
 
-function describeSource(source: Source): string {
+export function isOutgoingTransfer({ category, direction }: Operation): boolean {
+  return category === "transfers" && direction === "out";
+}
+
+/** The label of the button that accepts `quote`. */
+export function describeAction(quote: Quote): string {
+  const amount = formatMoney(quote.total);
+  if (isOutgoingTransfer(quote)) return i18n.t("payment.send", { amount });
+  const isMove = quote.direction === "in" && quote.source.type !== "card";
+  return i18n.t(isMove ? "payment.move" : "payment.pay", { amount });
+}
+
+export function listConversionDetails({ amount, currency, rate }: Conversion): Detail[] {
+  return [
+    { label: i18n.t("payment.theyReceive"), value: formatMoney(amount, currency) },
+    { label: i18n.t("payment.rate"), value: `1 ${CURRENCY} = ${formatMoney(rate, currency)}` },
+  ];
+}
+
+export function describeSource(source: Source): string {
   switch (source.type) {
     case "wallet":
       return i18n.t("common.wallet");
@@ -24,19 +44,28 @@ function describeSource(source: Source): string {
   }
 }
 
-function removeAbsentDetails(details: (Detail | false | null | "")[]): Detail[] {
+function removeAbsentDetails(details: (Detail | false | null | undefined | "")[]): Detail[] {
   return details.filter((detail) => !!detail);
 }
 
 /** The rows that a confirmation and a receipt share. */
 export function listOperationDetails(operation: Operation): Detail[] {
   const { holderName, amount, fee, source, cashback } = operation;
+  const { conversion, plate, surcharge } = operation.destination;
+  const isFromAnotherUser = operation.kind === "wallet_transfer" && operation.direction === "in";
   const earnsCashback = !("status" in operation) || operation.status === "success";
   return removeAbsentDetails([
     holderName && { label: i18n.t("payment.holder"), value: holderName },
+    plate && { label: i18n.t("payment.plate"), value: plate },
+    conversion && { label: i18n.t("payment.country"), value: conversion.countryName },
+    ...(conversion ? listConversionDetails(conversion) : []),
     { label: i18n.t("payment.amount"), value: formatMoney(amount) },
+    isPositiveAmount(surcharge) && {
+      label: i18n.t("payment.surcharge"),
+      value: formatMoney(surcharge),
+    },
     { label: i18n.t("payment.fee"), value: formatMoney(fee) },
-    { label: i18n.t("payment.from"), value: describeSource(source) },
+    !isFromAnotherUser && { label: i18n.t("payment.from"), value: describeSource(source) },
     earnsCashback &&
       isPositiveAmount(cashback) && {
         label: i18n.t("common.cashback"),
@@ -47,9 +76,13 @@ export function listOperationDetails(operation: Operation): Detail[] {
 }
 
 export function listTransactionDetails(transaction: Transaction): Detail[] {
-  const { createdAt, receiptNo } = transaction;
+  const { createdAt, receiptNo, withheldCashback } = transaction;
   return removeAbsentDetails([
     ...listOperationDetails(transaction),
+    isPositiveAmount(withheldCashback) && {
+      label: i18n.t("payment.withheldCashback"),
+      value: formatMoney(`-${withheldCashback}`),
+    },
     { label: i18n.t("payment.date"), value: formatDateTime(createdAt) },
     receiptNo && { label: i18n.t("payment.receiptNo"), value: receiptNo },
   ]);

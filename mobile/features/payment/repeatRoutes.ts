@@ -1,11 +1,26 @@
 import type { Href } from "expo-router";
 
 import type { Transaction } from "@/api/generated/endpoints.schemas";
-import { formatAmountInput } from "@/utils/amounts";
+import { formatAmountInput, sumAmounts } from "@/utils/amounts";
+
+import { buildQrPaymentRoute } from "./qrRoutes";
+
+/** Why a transaction cannot be repeated. */
+export type RepeatRestriction = "fine" | "dynamicQr" | "incoming";
+
+export function getRepeatRestriction(transaction: Transaction): RepeatRestriction | null {
+  const { destination, kind, direction } = transaction;
+  if (destination.type === "fine") return "fine";
+  if (destination.type === "merchant" && !destination.isStatic) return "dynamicQr";
+  return direction === "in" && kind !== "topup_in" ? "incoming" : null;
+}
 
 /** The form that made the transaction, prefilled; null where it cannot be repeated. */
-export function getRepeatRoute({ source, destination, ...transaction }: Transaction): Href | null {
-  const amount = formatAmountInput(transaction.amount);
+export function getRepeatRoute(transaction: Transaction): Href | null {
+  if (getRepeatRestriction(transaction)) return null;
+  const { source, destination } = transaction;
+  const { msisdn, cardToken, cardName, surcharge = "0" } = destination;
+  const amount = formatAmountInput(sumAmounts([transaction.amount, `-${surcharge}`]));
   switch (destination.type) {
     case "provider":
       return {
@@ -13,10 +28,16 @@ export function getRepeatRoute({ source, destination, ...transaction }: Transact
         params: { ...destination.fieldValues, id: destination.providerId ?? "", amount },
       };
     case "phone_balance":
-      return { pathname: "/top-up", params: { msisdn: destination.msisdn, amount } };
+      return { pathname: "/top-up", params: { msisdn, amount } };
     case "wallet":
-      return source.type === "phone_balance" ? { pathname: "/move", params: { amount } } : null;
-    default:
+      return { pathname: source.type === "card" ? "/add-money" : "/move", params: { amount } };
+    case "card":
+      return { pathname: "/transfer", params: { cardToken, cardName, amount } };
+    case "recipient_wallet":
+      return { pathname: "/transfer", params: { msisdn, amount } };
+    case "merchant":
+      return buildQrPaymentRoute(destination.payload ?? "", amount);
+    case "fine":
       return null;
   }
 }

@@ -6,8 +6,8 @@ import { randomUUID } from "expo-crypto";
 import { z } from "zod";
 
 import { convertToApiError } from "@/api/errors";
-import { cancelQuote, submitPayment } from "@/api/generated/endpoints";
-import type { Transaction } from "@/api/generated/endpoints.schemas";
+import { cancelQuote, submitPayment, submitTransfer } from "@/api/generated/endpoints";
+import type { PaymentRequest, Quote, Transaction } from "@/api/generated/endpoints.schemas";
 import { defineStoredValue } from "@/utils/storage";
 
 export const storedSubmissions = defineStoredValue({
@@ -38,7 +38,22 @@ export async function resolveSubmission(quoteId: string): Promise<Transaction | 
   return transaction;
 }
 
-export async function submitQuote(quoteId: string): Promise<Transaction> {
+export type Credentials = Pick<PaymentRequest, "otp" | "pin">;
+
+function sendQuote(quote: Quote, credentials: Credentials, key: string): Promise<Transaction> {
+  const { id: quoteId, source, destination } = quote;
+  const headers = { "Idempotency-Key": key };
+  return destination.type === "card" || destination.type === "recipient_wallet"
+    ? submitTransfer({ quoteId, cardToken: source.cardToken, pin: credentials.pin }, headers)
+    : submitPayment({ quoteId, ...credentials }, headers);
+}
+
+/** `credentials` are sent and never stored. */
+export async function submitQuote(
+  quote: Quote,
+  credentials: Credentials = {},
+): Promise<Transaction> {
+  const quoteId = quote.id;
   const submissions = storedSubmissions.get();
   const previousSubmission = submissions.find((item) => item.quoteId === quoteId);
   const idempotencyKey = previousSubmission?.idempotencyKey ?? randomUUID();
@@ -47,7 +62,7 @@ export async function submitQuote(quoteId: string): Promise<Transaction> {
     await storedSubmissions.set([...submissions, { quoteId, idempotencyKey }]);
 
   try {
-    const transaction = await submitPayment({ quoteId }, { "Idempotency-Key": idempotencyKey });
+    const transaction = await sendQuote(quote, credentials, idempotencyKey);
     await forgetSubmission(quoteId);
     return transaction;
   } catch (error) {

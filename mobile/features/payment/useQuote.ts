@@ -2,6 +2,7 @@ import { createQuote } from "@/api/generated/endpoints";
 import type { Destination, Quote, Source } from "@/api/generated/endpoints.schemas";
 import { type FormQuery, useFormQuery } from "@/hooks/useFormQuery";
 import { isPositiveAmount, parseAmount } from "@/utils/amounts";
+import { getServerTime } from "@/utils/clock";
 
 export interface QuoteQuery extends FormQuery<Quote> {
   isShortOfFunds: boolean;
@@ -10,6 +11,10 @@ export interface QuoteQuery extends FormQuery<Quote> {
 }
 
 export const QUOTE_QUERY_NAME = "quote";
+
+export function hasQuoteExpired(quote: Quote): boolean {
+  return Date.parse(quote.expiresAt) <= getServerTime();
+}
 
 /** The server's price for a form's current input. The fee is never computed on the device. */
 export function useQuote(

@@ -27,7 +27,13 @@ export function CategoryGrid(): ReactElement {
               tone={CATEGORY_STYLES[category].tone}
               label={t(`common.categories.${category}`)}
               isDisabled={!isOnline}
-              onPress={() => router.push({ pathname: "/providers", params: { category } })}
+              onPress={() =>
+                router.push(
+                  category === "fines"
+                    ? "/fines"
+                    : { pathname: "/providers", params: { category } },
+                )
+              }
             />
           ))}
         </ActionRow>

@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import ArrowDownUp from "lucide-react-native/icons/arrow-down-up";
+import ArrowRightLeft from "lucide-react-native/icons/arrow-right-left";
 import Plus from "lucide-react-native/icons/plus";
 import Search from "lucide-react-native/icons/search";
 import type { ReactElement } from "react";
@@ -56,7 +57,13 @@ export function WalletHero(): ReactElement {
           {...tileProps}
           icon={Plus}
           label={t("wallet.addMoney")}
-          onPress={() => router.push("/move")}
+          onPress={() => router.push("/add-money")}
+        />
+        <ActionTile
+          {...tileProps}
+          icon={ArrowRightLeft}
+          label={t("transfer.title")}
+          onPress={() => router.push("/transfer")}
         />
         <ActionTile
           {...tileProps}

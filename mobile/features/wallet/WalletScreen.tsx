@@ -9,6 +9,7 @@ import { SectionHeader } from "@/components/SectionHeader";
 import { useHome } from "@/features/lines/useHome";
 import { useIsOnline } from "@/hooks/useIsOnline";
 
+import { CardCarousel } from "./CardCarousel";
 import { CategoryGrid } from "./CategoryGrid";
 import { WalletHero } from "./WalletHero";
 
@@ -20,6 +21,7 @@ export function WalletScreen(): ReactElement {
     <ScrollScreen hero={<WalletHero />} onRefresh={refreshAccountData}>
       <ConnectionBanner />
       {isOnline && <ErrorNotice error={home.error} onRetry={() => void home.refetch()} />}
+      <CardCarousel />
       <SectionHeader title={t("wallet.services")} />
       <CategoryGrid />
     </ScrollScreen>

@@ -1,4 +1,4 @@
-import type { Provider, Quote, Transaction } from "@/api/generated/endpoints.schemas";
+import type { Card, Provider, Quote, Transaction } from "@/api/generated/endpoints.schemas";
 
 import { getFutureTime, TOKENS } from "./session";
 
@@ -66,6 +66,25 @@ export function createTransaction(overrides: Partial<Transaction> = {}): Transac
     withheldCashback: "0.00",
     walletBalanceAfter: "59.00",
     createdAt: getFutureTime(0),
+    ...overrides,
+  };
+}
+
+export function createCard(overrides: Partial<Card> = {}): Card {
+  return {
+    id: "card-1",
+    token: "token-1",
+    maskedPan: "•••• 4242",
+    scheme: "Visa",
+    issuerName: "Zarafshon Bank",
+    issuerCountry: "TJ",
+    countryName: "Tajikistan",
+    currency: "TJS",
+    holder: "FARID RAHIMOV",
+    expMonth: 8,
+    expYear: 2099,
+    isForeign: false,
+    isExpired: false,
     ...overrides,
   };
 }

@@ -1,3 +1,3 @@
 export function createFakeTextRecognitionService() {
-  return {};
+  return { consumeFrame: jest.fn(async (_uri: string) => "") };
 }

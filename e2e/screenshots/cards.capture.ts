@@ -1,0 +1,143 @@
+import {
+  confirmPayment,
+  expect,
+  fundWallet,
+  getButton,
+  getField,
+  getText,
+  signIn,
+  test,
+} from "../support/app";
+import { CAMERA_OPTIONS, pickQrPhoto, serveQrDecoder, showToCamera } from "../support/camera";
+import { captureScreen } from "../support/capture";
+import {
+  createPin,
+  enterOtp,
+  fillCardForm,
+  fillTransferForm,
+  FOREIGN_CARD_NUMBER,
+  RECIPIENT_FIELD,
+  searchFines,
+} from "../support/cards";
+import { createMsisdn, setGatewayFault } from "../support/simulator";
+
+test.use(CAMERA_OPTIONS);
+
+test("cards", async ({ page }) => {
+  const msisdn = await signIn(page);
+  await page.goto("/cards");
+  await expect(getText(page, "No cards yet")).toBeVisible();
+  await captureScreen(page, "cards-empty");
+  await getButton(page, "Add card").click();
+  await getButton(page, "Continue").click();
+  await captureScreen(page, "card-form-errors");
+  await fillCardForm(page);
+  await captureScreen(page, "card-form");
+  await getButton(page, "Continue").click();
+  await expect(getField(page, "6-digit code")).toBeVisible();
+  await captureScreen(page, "card-code");
+  await enterOtp(page, msisdn);
+  await getButton(page, /^Remove Korti/).click();
+  await captureScreen(page, "card-removal");
+  await getButton(page, "Cancel").click();
+  await captureScreen(page, "cards");
+  await page.goto("/wallet");
+  await expect(getButton(page, /^Korti Milli/)).toBeVisible();
+  await captureScreen(page, "wallet-cards");
+  await getButton(page, "Add money").click();
+  await captureScreen(page, "add-money");
+  await getButton(page, "Change").click();
+  await captureScreen(page, "source-choice");
+});
+
+test("transfer", async ({ page }) => {
+  await signIn(page);
+  await fundWallet(page, "400");
+  await fillTransferForm(page, createMsisdn(), "100");
+  await expect(getButton(page, "Top up this phone")).toBeVisible();
+  await captureScreen(page, "transfer-no-wallet");
+  await getField(page, RECIPIENT_FIELD).fill(FOREIGN_CARD_NUMBER);
+  await expect(getText(page, "They receive")).toBeVisible();
+  await captureScreen(page, "transfer-foreign");
+  await getButton(page, "Confirm").click();
+  await captureScreen(page, "transfer-confirmation");
+  await getButton(page, /^Send \d/).click();
+  await captureScreen(page, "pin-create");
+  await createPin(page);
+  await expect(getButton(page, "Done")).toBeVisible();
+  await captureScreen(page, "transfer-receipt");
+  await getButton(page, "Done").click();
+  await getButton(page, "Transfer").click();
+  await expect(getText(page, "Recent")).toBeVisible();
+  await captureScreen(page, "transfer-recent");
+
+  await page.goto("/pin");
+  await page.getByLabel("Enter your PIN").fill("000001");
+  await expect(getText(page, "Wrong PIN")).toBeVisible();
+  await captureScreen(page, "pin-wrong");
+});
+
+test("scanners and QR pay", async ({ page }) => {
+  showToCamera([]);
+  await serveQrDecoder(page);
+  await signIn(page);
+  await fundWallet(page, "100");
+  await page.goto("/scan-number");
+  await expect(getButton(page, "Light")).toBeVisible();
+  await captureScreen(page, "number-scanner");
+  await page.goto("/qr");
+  await expect(getButton(page, "Light")).toBeVisible();
+  await captureScreen(page, "qr-scanner");
+  for (const [sample, text] of [
+    ["damaged", "Can't pay this code"],
+    ["tip", "Tip (optional)"],
+  ] as const) {
+    await pickQrPhoto(page, sample);
+    await expect(getText(page, text)).toBeVisible();
+    await captureScreen(page, `qr-${sample}`);
+    await getButton(page, "Back").click();
+  }
+  await pickQrPhoto(page, "dynamic");
+  await expect(getButton(page, "Confirm")).toBeEnabled();
+  await captureScreen(page, "qr-dynamic");
+  await confirmPayment(page);
+  await expect(getField(page, "6-digit code")).toBeVisible();
+  await captureScreen(page, "qr-code-entry");
+});
+
+test("camera permission", async ({ page, context }) => {
+  await context.clearPermissions();
+  await signIn(page);
+  await getButton(page, "QR pay").click();
+  await expect(getText(page, "Use the camera?")).toBeVisible();
+  await captureScreen(page, "camera-permission");
+  await context.grantPermissions([]);
+  await page.reload();
+  await expect(getButton(page, "Open Settings")).toBeVisible();
+  await captureScreen(page, "camera-denied");
+});
+
+test("fines", async ({ page }) => {
+  await signIn(page);
+  await fundWallet(page, "200");
+  await searchFines(page, "0000AA01");
+  await expect(getText(page, "No unpaid fines")).toBeVisible();
+  await captureScreen(page, "fines-empty");
+  await getButton(page, "Back").click();
+  await captureScreen(page, "fines-search");
+  await setGatewayFault("billers", "server_error");
+  await getField(page, "Plate or licence number").fill("5821KM02");
+  await getButton(page, "Find fines").click();
+  await expect(getButton(page, "Retry")).toBeVisible();
+  await captureScreen(page, "fines-error");
+  await setGatewayFault("billers", "none");
+  await getButton(page, "Retry").click();
+  await page.getByRole("checkbox", { name: /^Speeding/ }).click();
+  await page.getByRole("checkbox", { name: /^Illegal parking/ }).click();
+  await captureScreen(page, "fines");
+  await getButton(page, "Confirm").click();
+  await captureScreen(page, "fines-confirmation");
+  await getButton(page, /^Pay \d/).click();
+  await expect(getButton(page, "Done")).toBeVisible();
+  await captureScreen(page, "fines-results");
+});

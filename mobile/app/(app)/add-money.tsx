@@ -1,0 +1,1 @@
+export { AddMoneyScreen as default } from "@/features/balances/AddMoneyScreen";

@@ -1,0 +1,1 @@
+export { CardListScreen as default } from "@/features/cards/CardListScreen";

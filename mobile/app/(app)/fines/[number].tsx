@@ -1,0 +1,1 @@
+export { FineListScreen as default } from "@/features/fines/FineListScreen";

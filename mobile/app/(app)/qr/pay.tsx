@@ -1,0 +1,1 @@
+export { QrPaymentScreen as default } from "@/features/qr/QrPaymentScreen";

@@ -1,0 +1,1 @@
+export { NumberScannerScreen as default } from "@/features/transfer/NumberScannerScreen";

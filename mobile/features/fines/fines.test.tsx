@@ -1,0 +1,66 @@
+import { screen } from "@testing-library/react-native";
+
+import { createHome, createQuote, createTransaction } from "@/test/factories";
+import { fakeServer, HttpError } from "@/test/fakeServer";
+import { press, renderApp } from "@/test/renderApp";
+
+import { vehicleNumberSchema } from "./vehicleNumbers";
+
+function createFine(violation: string, status = "unpaid") {
+  const terms = { plate: "1234AB01", issuedAt: "2027-01-06", amount: "40.00" };
+  return { ...terms, decreeNo: violation, violation, status };
+}
+
+async function selectAllFines() {
+  await renderApp("/fines/1234AB01");
+  await press("Select all");
+}
+
+beforeEach(() => {
+  fakeServer.respond("GET /home", createHome());
+  fakeServer.respond("GET /fines", {
+    number: "1234AB01",
+    fines: [createFine("Speeding"), createFine("Parking"), createFine("Red light", "pending")],
+  });
+  fakeServer.respond("POST /quotes", ({ body }) => createQuote({ id: body.destination.decreeNo }));
+});
+
+it.each([
+  ["1234AB01", "1234AB01"],
+  ["1234 ab 01", "1234AB01"],
+  ["1234АВ01", "1234AB01"],
+  ["0012-KM-02", "0012KM02"],
+  ["1234", undefined],
+])("parses the plate %j as %j", (text, expected) => {
+  expect(vehicleNumberSchema.safeParse(text).data).toBe(expected);
+});
+
+it("leaves a pending fine out of the total", async () => {
+  await selectAllFines();
+
+  expect(await screen.findByText(/^Total 82\.00/)).toBeOnTheScreen();
+  expect(screen.getByRole("checkbox", { name: /^Red light/ })).toBeDisabled();
+});
+
+it("disables Confirm when the wallet covers each fine but not their sum", async () => {
+  fakeServer.respond("GET /home", createHome({ balance: "50.00" }));
+
+  await selectAllFines();
+
+  expect(await screen.findByText(/You need 32\.00/)).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Confirm" })).toBeDisabled();
+});
+
+it("pays the next fine after a refusal", async () => {
+  fakeServer.respond("POST /payments", ({ body }) => {
+    if (body.quoteId === "Speeding") throw new HttpError(409, "already_paid", "Already paid.");
+    return createTransaction();
+  });
+  await selectAllFines();
+
+  await press("Confirm");
+  await press(/^Pay 82\.00/);
+
+  expect(await screen.findByRole("button", { name: /^Parking, Paid/ })).toBeOnTheScreen();
+  expect(screen.getByText(/Already paid\./)).toBeOnTheScreen();
+});
