@@ -28,6 +28,9 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
 jest.mock("expo-crypto", () => ({
   ...jest.requireActual("expo-crypto"),
   randomUUID: jest.requireActual("node:crypto").randomUUID,
+  digestStringAsync: jest.fn(async (_algorithm: string, text: string) =>
+    jest.requireActual("node:crypto").createHash("sha256").update(text).digest("hex"),
+  ),
 }));
 
 configure({ asyncUtilTimeout: 10_000 });

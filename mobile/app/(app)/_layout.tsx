@@ -12,10 +12,11 @@ export const unstable_settings = { anchor: "(tabs)" };
 export default function SignedInLayout(): ReactElement {
   return (
     <>
-      <AppStack />
+      <CallHost>
+        <AppStack />
+      </CallHost>
       <LiveUpdates />
       <PaymentRecovery />
-      <CallHost />
       <ActiveLineGuard />
       <PushListener />
     </>

@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from "expo-router/js-tabs";
 import ChartPie from "lucide-react-native/icons/chart-pie";
 import House from "lucide-react-native/icons/house";
 import LayoutGrid from "lucide-react-native/icons/layout-grid";
+import Phone from "lucide-react-native/icons/phone";
 import Wallet from "lucide-react-native/icons/wallet";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -17,6 +18,7 @@ import { useColors } from "@/hooks/useColors";
 const TABS = [
   { name: "index", icon: House },
   { name: "wallet", icon: Wallet },
+  { name: "calls", icon: Phone },
   { name: "history", icon: ChartPie },
   { name: "more", icon: LayoutGrid },
 ] as const;

@@ -27,6 +27,7 @@ export function createHome({
     wallet: { id: accountId, accountId, balance, cashbackBalance: "18.75", currency: "TJS" },
     points: { balance: 2340, earnedThisMonth: 180 },
     unreadNotificationCount: 0,
+    missedCallCount: 0,
     ...overrides,
   };
 }

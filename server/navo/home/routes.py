@@ -1,4 +1,5 @@
 from navo.accounts.authentication import create_user_blueprint, get_current_account
+from navo.calls.logs import count_unseen_missed_calls
 from navo.database import JsonObject
 from navo.home.schemas import HomeQuerySchema, HomeSchema
 from navo.ledger.service import get_wallet
@@ -27,4 +28,5 @@ def get_home(msisdn: str | None = None) -> JsonObject:
             "earned_this_month": sum_points_earned_this_month(line.subscriber_id),
         },
         "unread_notification_count": count_unread_notifications(account.id),
+        "missed_call_count": count_unseen_missed_calls(account.id),
     }

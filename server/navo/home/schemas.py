@@ -16,3 +16,4 @@ class HomeSchema(ApiSchema):
     wallet = fields.Nested(WalletSchema, required=True)
     points = fields.Nested(PointsSchema, required=True)
     unread_notification_count = fields.Integer(required=True)
+    missed_call_count = fields.Integer(required=True)

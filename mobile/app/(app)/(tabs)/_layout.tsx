@@ -1,8 +1,15 @@
 import { Tabs } from "expo-router";
 import type { ReactElement } from "react";
 
+import { useMissedCallCount } from "@/features/calls/useMissedCallCount";
 import { TabBar } from "@/features/shell/TabBar";
 
 export default function TabLayout(): ReactElement {
-  return <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />} />;
+  const badgeCounts = { calls: useMissedCallCount() };
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} badgeCounts={badgeCounts} />}
+    />
+  );
 }

@@ -1,0 +1,111 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Switch } from "react-native";
+
+import {
+  getGetDiscoverabilityQueryKey,
+  useGetDiscoverability,
+  useListBlockedCallers,
+  useUpdateDiscoverability,
+} from "@/api/generated/endpoints";
+import { queryClient } from "@/api/queryClient";
+import { Avatar } from "@/components/Avatar";
+import { ListCard } from "@/components/Card";
+import { Header } from "@/components/Header";
+import { ListRow } from "@/components/ListRow";
+import { ErrorNotice } from "@/components/Notice";
+import { QueryView } from "@/components/QueryView";
+import { ScrollScreen } from "@/components/Screen";
+import { SectionHeader } from "@/components/SectionHeader";
+import { ListSkeleton } from "@/components/Skeleton";
+import { TextLink } from "@/components/TextLink";
+import { useNameLookup } from "@/features/contacts/useContacts";
+import { useColors } from "@/hooks/useColors";
+
+import { useBlocking } from "./useBlocking";
+
+function DiscoverabilityCard({ isDiscoverable }: { isDiscoverable: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const update = useUpdateDiscoverability({
+    mutation: {
+      onSuccess: (data) => queryClient.setQueryData(getGetDiscoverabilityQueryKey(), data),
+    },
+  });
+  const title = t("calls.settings.discoverable");
+  const toggle = (
+    <Switch
+      aria-label={title}
+      value={update.isPending ? update.variables.data.isDiscoverable : isDiscoverable}
+      disabled={update.isPending}
+      thumbColor={colors.headerText}
+      trackColor={{ true: colors.green, false: colors.fieldBorder }}
+      onValueChange={(value) => update.mutate({ data: { isDiscoverable: value } })}
+    />
+  );
+  return (
+    <>
+      <ListCard>
+        <ListRow title={title} subtitle={t("calls.settings.discoverableHint")} trailing={toggle} />
+      </ListCard>
+      <ErrorNotice error={update.error} />
+    </>
+  );
+}
+
+function BlockedCallers(): ReactElement {
+  const { t } = useTranslation();
+  const getName = useNameLookup();
+  const blockedCallers = useListBlockedCallers();
+  const blocking = useBlocking();
+  const renderCaller = ({ msisdn }: { msisdn: string }): ReactElement => (
+    <ListRow
+      key={msisdn}
+      leading={<Avatar name={getName(msisdn)} />}
+      title={getName(msisdn)}
+      trailing={
+        <TextLink
+          label={t("calls.unblock")}
+          isDisabled={blocking.isPending}
+          onPress={() => blocking.mutate({ msisdn, isBlocked: false })}
+        />
+      }
+    />
+  );
+  return (
+    <>
+      <SectionHeader title={t("calls.settings.blocked")} />
+      <ErrorNotice error={blocking.error} />
+      <QueryView query={blockedCallers} skeleton={<ListSkeleton rowCount={2} />}>
+        {(callers) => (
+          <ListCard>
+            {callers.map(renderCaller)}
+            {callers.length === 0 && (
+              <ListRow
+                title={t("calls.settings.noBlocked")}
+                subtitle={t("calls.settings.noBlockedHint")}
+              />
+            )}
+          </ListCard>
+        )}
+      </QueryView>
+    </>
+  );
+}
+
+export function CallSettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const discoverability = useGetDiscoverability();
+  return (
+    <ScrollScreen header={<Header title={t("calls.settings.title")} />}>
+      <QueryView query={discoverability} skeleton={<ListSkeleton rowCount={3} />}>
+        {({ isDiscoverable }) => (
+          <>
+            <DiscoverabilityCard isDiscoverable={isDiscoverable} />
+            <BlockedCallers />
+          </>
+        )}
+      </QueryView>
+    </ScrollScreen>
+  );
+}

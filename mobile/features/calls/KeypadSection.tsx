@@ -1,0 +1,165 @@
+import { getStringAsync } from "expo-clipboard";
+import { router } from "expo-router";
+import ClipboardPaste from "lucide-react-native/icons/clipboard-paste";
+import Delete from "lucide-react-native/icons/delete";
+import Phone from "lucide-react-native/icons/phone";
+import Settings from "lucide-react-native/icons/settings";
+import Signal from "lucide-react-native/icons/signal";
+import Wifi from "lucide-react-native/icons/wifi";
+import { type ReactElement, useDeferredValue, useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet } from "react-native";
+import { z } from "zod";
+
+import { ListCard } from "@/components/Card";
+import { IconButton } from "@/components/IconButton";
+import { SegmentedControl } from "@/components/SegmentedControl";
+import { Column, Row } from "@/components/Stack";
+import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
+import { RADII, SCREEN_MARGIN, SIZES } from "@/constants/theme";
+import { ContactRow } from "@/features/contacts/ContactRow";
+import { normalizeNumber } from "@/features/contacts/numbers";
+import { useAddressBook, useAppUsers } from "@/features/contacts/useContacts";
+import { useColors } from "@/hooks/useColors";
+import { useStoredValue } from "@/hooks/useStoredValue";
+import { defineStoredValue } from "@/utils/storage";
+import { showErrorToast } from "@/utils/toasts";
+
+import { convertToKeys, findMatches, formatKeys, MAX_KEY_COUNT } from "./dialInput";
+import { DIAL_PAD_WIDTH, DialPad, useIsShortScreen } from "./DialPad";
+import { RoundButton } from "./RoundButton";
+import type { Dialer } from "./useDialer";
+
+const LARGE_TEXT_KEY_COUNT = 10;
+
+const storedCallType = defineStoredValue({
+  scope: "account",
+  name: "callType",
+  schema: z.enum(["cellular", "internet"]),
+  defaultValue: "cellular",
+});
+
+export function KeypadSection({ dialer }: { dialer: Dialer }): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const isShort = useIsShortScreen();
+  const callType = useStoredValue(storedCallType);
+  const contacts = useAddressBook().data?.contacts;
+  const appUsers = useAppUsers();
+  const [keys, setKeys] = useState("");
+  const deferredKeys = useDeferredValue(keys);
+  const matches = useMemo(
+    () => findMatches(contacts ?? [], deferredKeys),
+    [contacts, deferredKeys],
+  );
+
+  function appendKey(key: string): void {
+    setKeys((typed) => (key === "+" && typed ? typed : (typed + key).slice(0, MAX_KEY_COUNT)));
+  }
+
+  async function pasteNumber(): Promise<void> {
+    const number = normalizeNumber(await getStringAsync());
+    if (/\d/.test(number) && number.length <= MAX_KEY_COUNT) setKeys(convertToKeys(number));
+    else showErrorToast(t("calls.pasteError"));
+  }
+
+  return (
+    <ScrollView contentContainerStyle={[styles.content, { paddingVertical: isShort ? 6 : 12 }]}>
+      <ScrollView nestedScrollEnabled style={styles.matches}>
+        {matches.length > 0 && (
+          <ListCard>
+            {matches.map(({ contact, number }) => (
+              <ContactRow
+                key={contact.id + number}
+                name={contact.name}
+                numbers={[number]}
+                isAppUser={appUsers.has(number)}
+                onPress={() => setKeys(convertToKeys(number))}
+              />
+            ))}
+          </ListCard>
+        )}
+      </ScrollView>
+      <Column gap={isShort ? 6 : 12} style={styles.controls}>
+        <Column justify="center" style={{ minHeight: isShort ? 40 : 52 }}>
+          {keys ? (
+            <Text
+              variant="heading"
+              align="center"
+              isTabular
+              maxFontSizeMultiplier={1.1}
+              style={keys.length <= LARGE_TEXT_KEY_COUNT && styles.largeNumber}
+            >
+              {formatKeys(keys)}
+            </Text>
+          ) : (
+            <Text color="muted" align="center">
+              {t("calls.keypadHint")}
+            </Text>
+          )}
+        </Column>
+        <DialPad onKey={appendKey} />
+        <SegmentedControl
+          options={[
+            { value: "cellular", label: t("calls.types.cellular"), icon: Signal },
+            { value: "internet", label: t("calls.types.internet"), icon: Wifi },
+          ]}
+          value={callType}
+          onChange={(type) => void storedCallType.set(type)}
+        />
+        <Row justify="space-between" style={styles.actions}>
+          <IconButton
+            icon={ClipboardPaste}
+            color="muted"
+            label={t("calls.paste")}
+            onPress={() => void pasteNumber()}
+          />
+          <RoundButton
+            icon={Phone}
+            tone="accept"
+            size={isShort ? 52 : 68}
+            label={t("calls.call")}
+            isLabelHidden
+            isDisabled={!/\d/.test(keys)}
+            onPress={() => dialer.placeCall(normalizeNumber(keys), callType)}
+          />
+          <Touchable
+            label={t("common.delete")}
+            disabled={!keys}
+            onPress={() => setKeys((typed) => typed.slice(0, -1))}
+            onLongPress={() => setKeys("")}
+            style={styles.deleteButton}
+          >
+            <Delete size={24} color={keys ? colors.muted : colors.fieldBorder} />
+          </Touchable>
+        </Row>
+      </Column>
+      {!keys && (
+        <Column style={styles.settings}>
+          <IconButton
+            icon={Settings}
+            color="muted"
+            label={t("calls.settings.title")}
+            onPress={() => router.push("/calls/settings")}
+          />
+        </Column>
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN },
+  matches: { flexGrow: 1, height: 66, borderRadius: RADII.card },
+  controls: { width: "100%", maxWidth: DIAL_PAD_WIDTH, alignSelf: "center" },
+  largeNumber: { fontSize: 32, lineHeight: 40, letterSpacing: 0 },
+  actions: { paddingHorizontal: 20 },
+  deleteButton: {
+    width: SIZES.touchTarget,
+    height: SIZES.touchTarget,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+  settings: { position: "absolute", top: 6, right: 8 },
+});
