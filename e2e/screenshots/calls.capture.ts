@@ -1,0 +1,105 @@
+import { expect, getButton, getField, getText, openTab, signIn, test } from "../support/app";
+import {
+  dialMadina,
+  FAKE_MICROPHONE_OPTIONS,
+  openCalls,
+  setContacts,
+  signInPair,
+} from "../support/calls";
+import { captureScreen } from "../support/capture";
+import { setRouteFault } from "../support/simulator";
+
+test.use(FAKE_MICROPHONE_OPTIONS);
+
+test("dialer", async ({ page }) => {
+  await signIn(page);
+  await openTab(page, "Calls");
+  await captureScreen(page, "keypad-empty");
+  await openTab(page, "Contacts");
+  await captureScreen(page, "contacts-request");
+  page.once("dialog", (dialog) => void dialog.accept());
+  await getButton(page, "Continue").click();
+  await expect(getButton(page, /^Madina.*Uses Navo/)).toBeVisible();
+  await captureScreen(page, "contacts");
+  await getButton(page, /^Dad/).click();
+  await captureScreen(page, "contact-numbers");
+
+  await page.goto("/calls");
+  for (const key of "918004455") await getButton(page, key).click();
+  await openTab(page, "Internet");
+  await captureScreen(page, "keypad");
+  await getButton(page, "Delete").click();
+  await getButton(page, "6").click();
+  await getButton(page, "Call").click();
+  await captureScreen(page, "keypad-not-contact");
+
+  await page.goto("/calls?section=recents");
+  await expect(getButton(page, /^Details of/).first()).toBeVisible();
+  await captureScreen(page, "recents");
+  await page.context().setOffline(true);
+  await getButton(page, /^Details of/)
+    .first()
+    .click();
+  await captureScreen(page, "recents-offline");
+});
+
+test("dialer states", async ({ page }) => {
+  await setContacts(page, "denied");
+  await signIn(page, "+992900000000");
+  await openCalls(page, "Contacts");
+  await captureScreen(page, "contacts-denied");
+  await setRouteFault("/calls", "server_error");
+  await openTab(page, "Recents");
+  await expect(getButton(page, "Retry")).toBeVisible();
+  await captureScreen(page, "recents-error");
+  await setRouteFault("/calls", "none");
+  await getButton(page, "Retry").click();
+  await expect(getText(page, "No calls here yet")).toBeVisible();
+  await captureScreen(page, "recents-empty");
+
+  await setContacts(page, "limited");
+  await setRouteFault("/contacts/match", "server_error");
+  await page.goto("/calls?section=contacts");
+  await getField(page, "Search by name or number").fill("чамшед");
+  await captureScreen(page, "contacts-limited-sync-error");
+  await setContacts(page, "granted", []);
+  await page.reload();
+  await expect(getText(page, "No contacts yet")).toBeVisible();
+  await captureScreen(page, "contacts-empty");
+});
+
+test("internet call", async ({ page, browser }) => {
+  const callee = await signInPair(page, browser);
+  await dialMadina(page);
+  await Promise.all([captureScreen(page, "call-ringing"), captureScreen(callee, "call-incoming")]);
+  await getButton(callee, "Accept").click();
+  await callee.getByRole("switch", { name: "Keypad" }).click();
+  for (const key of "142#") await getButton(callee, key).click();
+  await Promise.all([captureScreen(page, "call-connected"), captureScreen(callee, "call-keypad")]);
+
+  await getButton(callee, "Hide the call").click();
+  await page.getByRole("switch", { name: "Mute" }).click();
+  await page.evaluate(
+    `void (peerConnections[0].getStats = async () => [{ type: "remote-inbound-rtp", roundTripTime: 2 }])`,
+  );
+  await expect(getText(page, "Weak connection")).toBeVisible();
+  await Promise.all([captureScreen(page, "call-weak"), captureScreen(callee, "call-bar")]);
+
+  await callee.reload();
+  await expect(getText(page, "Connection lost")).toBeVisible();
+  await captureScreen(page, "call-lost");
+  await page.evaluate(
+    `void (navigator.mediaDevices.getUserMedia = () => Promise.reject(new DOMException("", "NotAllowedError")))`,
+  );
+  await getButton(page, "Call again").click();
+  await captureScreen(page, "call-microphone-denied");
+
+  await openCalls(callee, "Recents");
+  await getButton(callee, "Details of Farid").click();
+  await captureScreen(callee, "contact-app-user");
+  await getButton(callee, "Block internet calls").click();
+  await expect(getButton(callee, "Unblock")).toBeVisible();
+  await callee.goto("/calls/settings");
+  await expect(getButton(callee, "Unblock")).toBeVisible();
+  await captureScreen(callee, "call-settings");
+});
