@@ -562,6 +562,7 @@ export interface Home {
   wallet: Wallet;
   points: Points;
   unreadNotificationCount: number;
+  missedCallCount: number;
 }
 
 export interface AccountRecoveryRequest {

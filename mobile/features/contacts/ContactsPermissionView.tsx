@@ -25,7 +25,7 @@ export function ContactsPermissionView(props: ContactsPermissionViewProps): Reac
     onSuccess: (permission) => queryClient.setQueryData(PERMISSION_QUERY_KEY, permission),
   });
   // Android lets the app ask again after a first refusal, which is a refusal all the same.
-  const isDenied = props.isDenied || !(request.isIdle || request.isPending);
+  const isDenied = props.isDenied || request.isError || request.data === "undetermined";
   const action = isDenied
     ? { label: t("common.openSettings"), onPress: () => void openSettings() }
     : {
