@@ -1,5 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, useMemo } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { RADII, SCREEN_MARGIN } from "@/constants/theme";
@@ -31,7 +32,12 @@ export function GroupedList<Item extends { id: string }>(
   const colors = useColors();
   const refreshProps = usePullToRefresh(props.onRefresh);
   const paddingBottom = useBottomPadding();
-  const rows = useMemo(() => buildGroupedRows(items, getGroupTitle), [items, getGroupTitle]);
+  const { language } = useTranslation().i18n;
+  const rows = useMemo(
+    () => buildGroupedRows(items, getGroupTitle),
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- getGroupTitle reads the language
+    [items, getGroupTitle, language],
+  );
 
   function renderRow({ item: row }: { item: GroupedRow<Item> }): ReactElement {
     if (row.type === "header") {

@@ -1,5 +1,5 @@
-import TrendingDown from "lucide-react-native/icons/trending-down";
 import CircleCheck from "lucide-react-native/icons/circle-check";
+import TrendingDown from "lucide-react-native/icons/trending-down";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";

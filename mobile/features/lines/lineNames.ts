@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import type { Line } from "@/api/generated/endpoints.schemas";
 import { i18n } from "@/utils/i18n";
-import { formatMsisdn } from "@/utils/phoneNumbers";
+import { formatNationalNumber } from "@/utils/phoneNumbers";
 
 export const MAX_LABEL_LENGTH = 30;
 export const labelSchema = z.string().trim();
@@ -13,5 +13,5 @@ export function getLineName(line: Pick<Line, "label" | "isPrimary">): string {
 
 /** The subtitle of a screen that shows one line's data. */
 export function describeLine(line: Line): string {
-  return `${getLineName(line)} · ${formatMsisdn(line.msisdn)}`;
+  return `${getLineName(line)} · ${formatNationalNumber(line.msisdn)}`;
 }

@@ -1,3 +1,5 @@
+import { router } from "expo-router";
+import KeyRound from "lucide-react-native/icons/key-round";
 import Smartphone from "lucide-react-native/icons/smartphone";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -52,6 +54,13 @@ export function DevicesScreen(): ReactElement {
   return (
     <ScrollScreen header={<Header title={t("more.security")} />} onRefresh={devices.refetch}>
       <CachedDataNotice query={devices} />
+      <ListCard>
+        <ListRow
+          leading={<IconTile icon={KeyRound} tone="amber" />}
+          title={t("pin.title")}
+          onPress={() => router.push("/pin")}
+        />
+      </ListCard>
       <SectionHeader title={t("more.devices")} />
       <QueryView query={devices} skeleton={<ListSkeleton rowCount={2} />}>
         {({ items }) => (

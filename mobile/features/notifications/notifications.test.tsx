@@ -1,10 +1,10 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
+import { changeLanguage } from "@/context/preferences";
 import { createHome, getFutureTime } from "@/test/factories";
 import { fakeServer } from "@/test/fakeServer";
 import { createFakeServices } from "@/test/fakeServices";
 import { press, renderApp } from "@/test/renderApp";
-import { changeLanguage } from "@/context/preferences";
 
 const NOTIFICATION = {
   id: "notification-1",

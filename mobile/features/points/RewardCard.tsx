@@ -9,7 +9,6 @@ import { IconTile } from "@/components/IconTile";
 import { Column } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { PACKAGE_STYLES } from "@/features/lines/packageStyles";
-import { useIsOnline } from "@/hooks/useIsOnline";
 import { formatNumber } from "@/utils/amounts";
 
 import { formatPoints } from "./formatPoints";
@@ -22,7 +21,6 @@ interface RewardCardProps {
 
 export function RewardCard({ reward, balance, onExchange }: RewardCardProps): ReactElement {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const shortfall = reward.costPoints - balance;
 
   function getButtonLabel(): string {
@@ -44,7 +42,7 @@ export function RewardCard({ reward, balance, onExchange }: RewardCardProps): Re
         isCompact
         variant="tinted"
         label={getButtonLabel()}
-        isDisabled={!reward.available || shortfall > 0 || !isOnline}
+        isDisabled={!reward.available || shortfall > 0}
         onPress={onExchange}
         style={styles.button}
       />

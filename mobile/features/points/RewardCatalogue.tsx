@@ -8,7 +8,7 @@ import type { Line, Reward } from "@/api/generated/endpoints.schemas";
 import { refreshAccountData } from "@/api/queryClient";
 import { Card } from "@/components/Card";
 import { ConfirmSheet } from "@/components/ConfirmSheet";
-import { CachedDataNotice } from "@/components/ConnectionBanner";
+import { CachedDataNotice, ConnectionBanner } from "@/components/ConnectionBanner";
 import { DetailRow } from "@/components/DetailRow";
 import { QueryView } from "@/components/QueryView";
 import { ScrollScreen } from "@/components/Screen";
@@ -16,6 +16,7 @@ import { Column, Row } from "@/components/Stack";
 import { StateView } from "@/components/StateView";
 import { CARD_GAP } from "@/constants/theme";
 import { useConfirmedRequest } from "@/hooks/useConfirmedRequest";
+import { useIsOnline } from "@/hooks/useIsOnline";
 import { playSuccessHaptic } from "@/utils/haptics";
 import { i18n } from "@/utils/i18n";
 import { formatMsisdn } from "@/utils/phoneNumbers";
@@ -34,6 +35,7 @@ async function exchangeReward(msisdn: string, reward: Reward): Promise<void> {
 
 export function RewardCatalogue({ line, balance }: { line: Line; balance: number }): ReactElement {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const rewards = useListRewards();
   // The catalogue refreshes after a refusal, and the confirmation must follow its price.
   const findCurrentReward = (reward: Reward): Reward =>
@@ -85,6 +87,7 @@ export function RewardCatalogue({ line, balance }: { line: Line; balance: number
           message={t("points.confirmMessage")}
           action={{
             ...exchange.actionProps,
+            isDisabled: !isOnline,
             label: t("points.confirmAction", { points: formatPoints(selectedReward.costPoints) }),
           }}
         >
@@ -96,6 +99,7 @@ export function RewardCatalogue({ line, balance }: { line: Line; balance: number
             />
             <DetailRow label={t("points.balance")} value={formatPoints(balance)} />
           </Card>
+          <ConnectionBanner />
         </ConfirmSheet>
       )}
     </ScrollScreen>

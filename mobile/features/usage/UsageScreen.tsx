@@ -24,7 +24,7 @@ import { useStoredValue } from "@/hooks/useStoredValue";
 import { formatDay } from "@/utils/dates";
 
 import { RangeSheet } from "./RangeSheet";
-import { buildRangeParams, formatRangeEnd, type UsageRange } from "./usageRange";
+import { buildRangeParams, formatRange, type UsageRange } from "./usageRange";
 import { UsageRow } from "./UsageRow";
 import { UsageSummary } from "./UsageSummary";
 
@@ -78,7 +78,7 @@ export function UsageScreen(): ReactElement {
               <ListRow
                 leading={<IconTile icon={CalendarRange} tone="violet" />}
                 title={t("usage.period")}
-                subtitle={data && `${formatRangeEnd(data.from)} – ${formatRangeEnd(data.to)}`}
+                subtitle={data && formatRange(data)}
                 onPress={rangeSheet.open}
               />
             </ListCard>

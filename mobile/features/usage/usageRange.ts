@@ -32,3 +32,8 @@ export function buildRangeParams({ from, to }: UsageRange): GetUsageParams {
 export function formatRangeEnd(time: DateInput): string {
   return `${formatShortDate(time)}, ${formatTime(time)}`;
 }
+
+/** On a narrow screen the text breaks between the two ends, not inside one. */
+export function formatRange({ from, to }: { from: string; to: string }): string {
+  return [from, to].map((time) => formatRangeEnd(time).replaceAll(" ", "\u00a0")).join(" – ");
+}
