@@ -155,6 +155,13 @@ def test_new_device_alert_is_pushed_to_the_other_devices_only(user, second_devic
     assert list_push_messages(second_token) == []
 
 
+def test_new_device_cannot_see_or_dismiss_its_own_alert(user, second_device):
+    second_device.post("/notifications/read", {})
+
+    assert list_notification_types(second_device) == []
+    assert user.get("/home").json["unreadNotificationCount"] == 1
+
+
 def test_repeated_installation_id_still_raises_the_alert(app, user):
     sign_in(app, user.msisdn)
 

@@ -1,4 +1,8 @@
-from navo.accounts.authentication import create_user_blueprint, get_current_account
+from navo.accounts.authentication import (
+    create_user_blueprint,
+    get_current_account,
+    get_current_session,
+)
 from navo.calls.logs import count_unseen_missed_calls
 from navo.database import JsonObject
 from navo.home.schemas import HomeQuerySchema, HomeSchema
@@ -27,6 +31,6 @@ def get_home(msisdn: str | None = None) -> JsonObject:
             "balance": get_points_balance(line.subscriber_id),
             "earned_this_month": sum_points_earned_this_month(line.subscriber_id),
         },
-        "unread_notification_count": count_unread_notifications(account.id),
+        "unread_notification_count": count_unread_notifications(get_current_session()),
         "missed_call_count": count_unseen_missed_calls(account.id),
     }

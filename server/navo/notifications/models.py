@@ -22,7 +22,7 @@ class Notification(Model):
     body: Mapped[LocalizedText]
     # The app route that a tap opens, such as /transactions/<id>.
     route: Mapped[str]
-    # The session that caused the notification, whose device gets no push.
+    # The session that caused the notification, which neither receives nor sees it.
     excluded_session_id: Mapped[uuid.UUID | None]
     created_at: Mapped[CreationTime]
     next_attempt_at: Mapped[datetime | None]

@@ -2,7 +2,6 @@ import uuid
 
 from navo.accounts.authentication import (
     create_user_blueprint,
-    get_current_account,
     get_current_session,
 )
 from navo.notifications import service
@@ -30,11 +29,11 @@ def set_push_token(token: str) -> None:
 @blueprint.arguments(PageQuerySchema, location="query", as_kwargs=True)
 @blueprint.response(200, NotificationPageSchema)
 def list_notifications(cursor: Cursor | None = None) -> Page[Notification]:
-    return service.list_notifications(get_current_account().id, cursor)
+    return service.list_notifications(get_current_session(), cursor)
 
 
 @blueprint.post("/notifications/read")
 @blueprint.arguments(NotificationReadRequestSchema, as_kwargs=True)
 @blueprint.response(204)
 def mark_notifications_read(notification_id: uuid.UUID | None = None) -> None:
-    service.mark_notifications_read(get_current_account().id, notification_id)
+    service.mark_notifications_read(get_current_session(), notification_id)

@@ -1,8 +1,9 @@
 import uuid
 from collections.abc import Callable
 
-from sqlalchemy import func, select, update
+from sqlalchemy import ColumnElement, func, select, update
 
+from navo.accounts.models import Session
 from navo.database import db
 from navo.localization import render_in_all_languages
 from navo.market import get_current_time
@@ -32,18 +33,23 @@ def add_notification(
     )
 
 
-def list_notifications(account_id: uuid.UUID, cursor: Cursor | None) -> Page[Notification]:
-    return fetch_page(select(Notification).filter_by(account_id=account_id), cursor)
+def build_inbox_condition(session: Session) -> ColumnElement[bool]:
+    is_not_excluded = Notification.excluded_session_id.is_distinct_from(session.id)
+    return (Notification.account_id == session.account_id) & is_not_excluded
 
 
-def count_unread_notifications(account_id: uuid.UUID) -> int:
-    statement = select(func.count(Notification.id)).filter_by(account_id=account_id, read_at=None)
-    return db.session.scalars(statement).one()
+def list_notifications(session: Session, cursor: Cursor | None) -> Page[Notification]:
+    return fetch_page(select(Notification).where(build_inbox_condition(session)), cursor)
 
 
-def mark_notifications_read(account_id: uuid.UUID, notification_id: uuid.UUID | None) -> None:
-    """Mark one notification, or all of the account's if `notification_id` is None."""
-    statement = update(Notification).filter_by(account_id=account_id, read_at=None)
+def count_unread_notifications(session: Session) -> int:
+    statement = select(func.count(Notification.id)).where(build_inbox_condition(session))
+    return db.session.scalars(statement.filter_by(read_at=None)).one()
+
+
+def mark_notifications_read(session: Session, notification_id: uuid.UUID | None) -> None:
+    """Mark one notification, or the whole inbox if `notification_id` is None."""
+    statement = update(Notification).where(build_inbox_condition(session)).filter_by(read_at=None)
     if notification_id:
         statement = statement.filter_by(id=notification_id)
     db.session.execute(statement.values(read_at=get_current_time()))
