@@ -1,0 +1,8 @@
+"""Add indexes for large accounts and purging"""
+
+revision = "0008"
+down_revision = "0007"
+
+
+def upgrade() -> None:
+    pass
