@@ -35,7 +35,8 @@ if (preparation.status !== 0) process.exit(1);
 const apiHost = target === "phone" ? findLanAddress() : "127.0.0.1";
 const apiUrl = `http://${apiHost}:${apiPort}`;
 const simulatorUrl = `http://127.0.0.1:${simulatorPort}`;
-const gunicorn = `${python} -m gunicorn --worker-class gevent --graceful-timeout 1 --log-level warning --no-control-socket`;
+// A request that reuses a connection as it closes fails, which the default 2 s keep-alive makes common.
+const gunicorn = `${python} -m gunicorn --keep-alive 600 --worker-class gevent --graceful-timeout 1 --log-level warning --no-control-socket`;
 const celery = `${python} -m celery --quiet --app dev.entry:celery`;
 const beatSchedulePath = path.join(tmpdir(), `navo-beat-${apiPort}`);
 const apiBindHost = target === "phone" ? "0.0.0.0" : "127.0.0.1";
