@@ -1,6 +1,7 @@
 import {
   confirmPayment,
   expect,
+  fillElectricityForm,
   fundWallet,
   getButton,
   getText,
@@ -19,7 +20,7 @@ import {
   submitCardForm,
 } from "./support/cards";
 import { sendJson } from "./support/simulator";
-import { API_URL } from "./support/stack";
+import { API_URL, SIMULATOR_URL } from "./support/stack";
 
 test("a new card sends a domestic transfer, and the app stores neither number", async ({
   page,
@@ -111,4 +112,19 @@ test("of two fines, one is paid and one is refused", async ({ page }) => {
   await expect(getButton(page, /^Illegal parking, Failed/)).toBeVisible();
   await getButton(page, "Done").click();
   await expect(getText(page, /^124\.00\s+TJS/)).toBeVisible();
+});
+
+test("a refund on the simulator's page reverses the open receipt", async ({ page, context }) => {
+  await signIn(page);
+  await fundWallet(page, "100");
+  await fillElectricityForm(page, "40");
+  await confirmPayment(page);
+  await expect(page.getByRole("heading", { name: "Paid" })).toBeVisible();
+
+  const simulatorPage = await context.newPage();
+  await simulatorPage.goto(SIMULATOR_URL);
+  await getButton(simulatorPage, "Refund").first().click();
+
+  await expect(page.getByRole("heading", { name: "Refunded" })).toBeVisible();
+  await expect(getText(page, /^100\.00\sTJS/)).toBeVisible();
 });

@@ -19,11 +19,11 @@ import {
   RECIPIENT_FIELD,
   searchFines,
 } from "../support/cards";
-import { createMsisdn, setGatewayFault } from "../support/simulator";
+import { createMsisdn, setGatewayFault, setRouteFault } from "../support/simulator";
 
 test.use(CAMERA_OPTIONS);
 
-test("cards", async ({ page }) => {
+test("cards", async ({ page, context }) => {
   const msisdn = await signIn(page);
   await page.goto("/cards");
   await expect(getText(page, "No cards yet")).toBeVisible();
@@ -41,6 +41,9 @@ test("cards", async ({ page }) => {
   await captureScreen(page, "card-removal");
   await getButton(page, "Cancel").click();
   await captureScreen(page, "cards");
+  await context.setOffline(true);
+  await captureScreen(page, "cards-offline");
+  await context.setOffline(false);
   await page.goto("/wallet");
   await expect(getButton(page, /^Korti Milli/)).toBeVisible();
   await captureScreen(page, "wallet-cards");
@@ -131,7 +134,9 @@ test("fines", async ({ page }) => {
   await expect(getButton(page, "Retry")).toBeVisible();
   await captureScreen(page, "fines-error");
   await setGatewayFault("billers", "none");
+  await setRouteFault("/fines", "delay", 6000);
   await getButton(page, "Retry").click();
+  await captureScreen(page, "fines-loading");
   await page.getByRole("checkbox", { name: /^Speeding/ }).click();
   await page.getByRole("checkbox", { name: /^Illegal parking/ }).click();
   await captureScreen(page, "fines");

@@ -16,7 +16,7 @@ export function formatExpiryInput(text: string): string {
 const numberSchema = z.string().transform((text, context) => {
   const number = parseCardNumber(text);
   if (number) return number;
-  context.addIssue(i18n.t("cards.errors.number"));
+  context.addIssue(i18n.t(text ? "cards.errors.number" : "cards.errors.numberEmpty"));
   return z.NEVER;
 });
 

@@ -5,7 +5,6 @@ import { useTranslation } from "react-i18next";
 
 import { useSearchFines } from "@/api/generated/endpoints";
 import type { FineSearch } from "@/api/generated/endpoints.schemas";
-import { ListCard } from "@/components/Card";
 import { Header } from "@/components/Header";
 import { ErrorNotice, Notice } from "@/components/Notice";
 import { QueryView } from "@/components/QueryView";
@@ -21,9 +20,9 @@ import { useSheet } from "@/hooks/useSheet";
 import { formatMoney, isPositiveAmount, sumAmounts } from "@/utils/amounts";
 import { goBack } from "@/utils/navigation";
 
+import { FineChecklist } from "./FineChecklist";
 import { FineConfirmationSheet } from "./FineConfirmationSheet";
 import { type FineResult, FineResults } from "./FineResults";
-import { FineRow } from "./FineRow";
 import { sumQuotes, useFineQuotes } from "./useFineQuotes";
 
 interface FineSelectionProps {
@@ -45,11 +44,6 @@ function FineSelection({ search: { number, fines }, onPaid }: FineSelectionProps
   const balance = usePrimaryHome().data?.wallet.balance;
   const shortfall = source.type === "wallet" && balance ? sumAmounts([total, `-${balance}`]) : "0";
   const isShortOfFunds = isPositiveAmount(shortfall);
-
-  function setFineSelected(decreeNo: string, isSelected: boolean): void {
-    const otherNumbers = selectedNumbers.filter((item) => item !== decreeNo);
-    setSelectedNumbers(isSelected ? [...otherNumbers, decreeNo] : otherNumbers);
-  }
 
   function openConfirmation(): void {
     if (quotes.items.some(({ quote }) => hasQuoteExpired(quote))) quotes.refetch();
@@ -80,16 +74,11 @@ function FineSelection({ search: { number, fines }, onPaid }: FineSelectionProps
         title={t("fines.count", { count: fines.length })}
         action={unpaidFines.length > 1 ? selectAllAction : undefined}
       />
-      <ListCard>
-        {fines.map((fine) => (
-          <FineRow
-            key={fine.decreeNo}
-            fine={fine}
-            isSelected={selectedFines.includes(fine)}
-            onChange={(isSelected) => setFineSelected(fine.decreeNo, isSelected)}
-          />
-        ))}
-      </ListCard>
+      <FineChecklist
+        fines={fines}
+        selectedNumbers={selectedNumbers}
+        onChange={setSelectedNumbers}
+      />
       <SourceSelector source={source} onChange={setSource} quote={{ isShortOfFunds }} />
       <FineConfirmationSheet {...sheet.controls} quotes={quotes} onPaid={onPaid} />
     </PaymentLayout>

@@ -43,7 +43,8 @@ export function AmountField<Values extends FieldValues, Output>(
     return quote.hasAmountError ? quote.error?.message : undefined;
   }
 
-  const choices = presets.map((amount) => ({ amount, label: amount }));
+  const presetChoices = presets.map((amount) => ({ amount, label: amount }));
+  const choices = suggestion ? [suggestion, ...presetChoices] : presetChoices;
   return (
     <>
       <FormField
@@ -60,16 +61,18 @@ export function AmountField<Values extends FieldValues, Output>(
           </Text>
         }
       />
-      <ChipRow>
-        {(suggestion ? [suggestion, ...choices] : choices).map((choice) => (
-          <Chip
-            key={choice.label}
-            label={choice.label}
-            isSelected={parseAmount(choice.amount).amount === parsedAmount.amount}
-            onPress={() => field.onChange(formatAmountInput(choice.amount))}
-          />
-        ))}
-      </ChipRow>
+      {choices.length > 0 && (
+        <ChipRow>
+          {choices.map((choice) => (
+            <Chip
+              key={choice.label}
+              label={choice.label}
+              isSelected={parseAmount(choice.amount).amount === parsedAmount.amount}
+              onPress={() => field.onChange(formatAmountInput(choice.amount))}
+            />
+          ))}
+        </ChipRow>
+      )}
     </>
   );
 }

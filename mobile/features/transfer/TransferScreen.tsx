@@ -115,7 +115,13 @@ export function TransferScreen(): ReactElement {
           router.replace({ pathname: "/top-up", params: { msisdn: recipientText, amount } })
         }
       />
-      <AmountField control={control} name="amount" quote={quote} label={t("transfer.amount")} />
+      <AmountField
+        control={control}
+        name="amount"
+        quote={quote}
+        label={t("transfer.amount")}
+        presets={recipient.data?.isForeign ? [] : undefined}
+      />
       {quote.data && conversion && (
         <Card>
           {listConversionDetails(conversion).map((detail) => (
