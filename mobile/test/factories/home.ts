@@ -26,6 +26,8 @@ export function createHome({
     ],
     wallet: { id: accountId, accountId, balance, cashbackBalance: "18.75", currency: "TJS" },
     points: { balance: 2340, earnedThisMonth: 180 },
+    upcomingSchedules: [],
+    unreadMessageCount: 0,
     unreadNotificationCount: 0,
     missedCallCount: 0,
     ...overrides,

@@ -1,3 +1,4 @@
+export * from "./history";
 export * from "./home";
 export * from "./payments";
 export * from "./session";
