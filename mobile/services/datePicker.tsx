@@ -11,6 +11,7 @@ export interface DateTimeFieldProps {
   value: Date;
   minimumDate: Date;
   maximumDate: Date;
+  isDateOnly?: boolean;
   theme: "light" | "dark";
   /** Android limits only the day, so the time can lie outside the limits. */
   onChange: (value: Date) => void;
@@ -41,7 +42,7 @@ function AndroidDateTimeField(props: DateTimeFieldProps): ReactNode {
       minimumDate,
       maximumDate,
       timeZoneName: OPERATOR_TIME_ZONE,
-      onValueChange: (_event, day) => openTimePicker(day),
+      onValueChange: (_event, day) => (props.isDateOnly ? onChange(day) : openTimePicker(day)),
     }),
   );
 }
@@ -49,7 +50,7 @@ function AndroidDateTimeField(props: DateTimeFieldProps): ReactNode {
 function IosDateTimeField(props: DateTimeFieldProps): ReactElement {
   return (
     <DateTimePicker
-      mode="datetime"
+      mode={props.isDateOnly ? "date" : "datetime"}
       display="compact"
       aria-label={props.label}
       value={props.value}

@@ -556,11 +556,95 @@ export interface Points {
   earnedThisMonth: number;
 }
 
+export type ScheduleFrequency = typeof ScheduleFrequency[keyof typeof ScheduleFrequency];
+
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const ScheduleFrequency = {
+  weekly: 'weekly',
+  monthly: 'monthly',
+} as const;
+
+export type ScheduleMode = typeof ScheduleMode[keyof typeof ScheduleMode];
+
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const ScheduleMode = {
+  fixed: 'fixed',
+  full_bill: 'full_bill',
+} as const;
+
+export type ScheduleCategory = typeof ScheduleCategory[keyof typeof ScheduleCategory];
+
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const ScheduleCategory = {
+  mobile: 'mobile',
+  internet: 'internet',
+  phone: 'phone',
+  utilities: 'utilities',
+  fines: 'fines',
+  other: 'other',
+  shopping: 'shopping',
+  transfers: 'transfers',
+} as const;
+
+export type ScheduleAccountNumber = string | null;
+
+export type ScheduleTemplateId = string | null;
+
+export type ScheduleStatus = typeof ScheduleStatus[keyof typeof ScheduleStatus];
+
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const ScheduleStatus = {
+  active: 'active',
+  paused: 'paused',
+  failed: 'failed',
+} as const;
+
+/**
+ * @nullable
+ */
+export type ScheduleProblem = typeof ScheduleProblem[keyof typeof ScheduleProblem] | null;
+
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const ScheduleProblem = {
+  nothing_due: 'nothing_due',
+  above_maximum: 'above_maximum',
+  short_funds: 'short_funds',
+  declined: 'declined',
+} as const;
+
+export type ScheduleFirstShortfallOn = string | null;
+
+export interface Schedule {
+  frequency: ScheduleFrequency;
+  nextRun: string;
+  mode: ScheduleMode;
+  /** The amount, or the largest full bill to pay. */
+  amount: string;
+  id: string;
+  name: string;
+  destination: Destination;
+  category: ScheduleCategory;
+  counterparty: string;
+  accountNumber: ScheduleAccountNumber;
+  templateId: ScheduleTemplateId;
+  status: ScheduleStatus;
+  /** @nullable */
+  problem: ScheduleProblem;
+  firstShortfallOn: ScheduleFirstShortfallOn;
+}
+
 export interface Home {
   line: Line;
   packages: Package[];
   wallet: Wallet;
   points: Points;
+  upcomingSchedules: Schedule[];
+  unreadMessageCount: number;
   unreadNotificationCount: number;
   missedCallCount: number;
 }
@@ -1088,84 +1172,6 @@ export interface ProviderAccount {
   amountDue: ProviderAccountAmountDue;
 }
 
-export type ScheduleFrequency = typeof ScheduleFrequency[keyof typeof ScheduleFrequency];
-
-
-// eslint-disable-next-line @typescript-eslint/no-redeclare
-export const ScheduleFrequency = {
-  weekly: 'weekly',
-  monthly: 'monthly',
-} as const;
-
-export type ScheduleMode = typeof ScheduleMode[keyof typeof ScheduleMode];
-
-
-// eslint-disable-next-line @typescript-eslint/no-redeclare
-export const ScheduleMode = {
-  fixed: 'fixed',
-  full_bill: 'full_bill',
-} as const;
-
-export type ScheduleCategory = typeof ScheduleCategory[keyof typeof ScheduleCategory];
-
-
-// eslint-disable-next-line @typescript-eslint/no-redeclare
-export const ScheduleCategory = {
-  mobile: 'mobile',
-  internet: 'internet',
-  phone: 'phone',
-  utilities: 'utilities',
-  fines: 'fines',
-  other: 'other',
-  shopping: 'shopping',
-  transfers: 'transfers',
-} as const;
-
-export type ScheduleAccountNumber = string | null;
-
-export type ScheduleTemplateId = string | null;
-
-export type ScheduleStatus = typeof ScheduleStatus[keyof typeof ScheduleStatus];
-
-
-// eslint-disable-next-line @typescript-eslint/no-redeclare
-export const ScheduleStatus = {
-  active: 'active',
-  paused: 'paused',
-  failed: 'failed',
-} as const;
-
-export type ScheduleProblem = typeof ScheduleProblem[keyof typeof ScheduleProblem];
-
-
-// eslint-disable-next-line @typescript-eslint/no-redeclare
-export const ScheduleProblem = {
-  nothing_due: 'nothing_due',
-  above_maximum: 'above_maximum',
-  short_funds: 'short_funds',
-  declined: 'declined',
-} as const;
-
-export type ScheduleFirstShortfallOn = string | null;
-
-export interface Schedule {
-  frequency: ScheduleFrequency;
-  nextRun: string;
-  mode: ScheduleMode;
-  /** The amount, or the largest full bill to pay. */
-  amount: string;
-  id: string;
-  name: string;
-  destination: Destination;
-  category: ScheduleCategory;
-  counterparty: string;
-  accountNumber: ScheduleAccountNumber;
-  templateId: ScheduleTemplateId;
-  status: ScheduleStatus;
-  problem: ScheduleProblem;
-  firstShortfallOn: ScheduleFirstShortfallOn;
-}
-
 export type ScheduleRequestFrequency = typeof ScheduleRequestFrequency[keyof typeof ScheduleRequestFrequency];
 
 
@@ -1219,7 +1225,10 @@ export interface ScheduleTerms {
   amount: string;
 }
 
-export type ScheduleRunProblem = typeof ScheduleRunProblem[keyof typeof ScheduleRunProblem];
+/**
+ * @nullable
+ */
+export type ScheduleRunProblem = typeof ScheduleRunProblem[keyof typeof ScheduleRunProblem] | null;
 
 
 // eslint-disable-next-line @typescript-eslint/no-redeclare
@@ -1235,6 +1244,7 @@ export type ScheduleRunTransaction = Transaction | null;
 export interface ScheduleRun {
   id: string;
   dueOn: string;
+  /** @nullable */
   problem: ScheduleRunProblem;
   transaction: ScheduleRunTransaction;
 }

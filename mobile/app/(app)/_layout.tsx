@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { PushListener } from "@/features/notifications/PushListener";
 import { ActiveLineGuard } from "@/features/lines/ActiveLineGuard";
 import { CallHost } from "@/features/calls/CallHost";
+import { ChatSync } from "@/features/chat/ChatSync";
 import { PaymentRecovery } from "@/features/payment/PaymentRecovery";
 import { AppStack } from "@/features/shell/AppStack";
 import { LiveUpdates } from "@/features/shell/LiveUpdates";
@@ -17,6 +18,7 @@ export default function SignedInLayout(): ReactElement {
       </CallHost>
       <LiveUpdates />
       <PaymentRecovery />
+      <ChatSync />
       <ActiveLineGuard />
       <PushListener />
     </>

@@ -3,7 +3,8 @@ import type { ReactNode } from "react";
 import type { DatePickerService, DateTimeFieldProps } from "@/services/datePicker";
 import { toOperatorTime } from "@/utils/dates";
 
-const DAY_OFFSETS = [-5, -4, -3, -2, -1, 0, 1];
+const PAST_DAY_OFFSETS = [-5, -4, -3, -2, -1, 0, 1];
+const FUTURE_DAY_OFFSETS = Array.from({ length: 33 }, (_, index) => index - 1);
 
 /** Like Android's picker, the dialog limits the day but not the time. */
 function openDialog({
@@ -11,6 +12,7 @@ function openDialog({
   value,
   minimumDate,
   maximumDate,
+  isDateOnly,
   onChange,
 }: DateTimeFieldProps): void {
   const dialog = document.createElement("dialog");
@@ -20,9 +22,10 @@ function openDialog({
   const timeInput = Object.assign(document.createElement("input"), {
     type: "time",
     ariaLabel: "Time",
+    hidden: isDateOnly,
     value: toOperatorTime(value.getTime()).format("HH:mm"),
   });
-  const dayButtons = DAY_OFFSETS.map((offset) => {
+  const dayButtons = (isDateOnly ? FUTURE_DAY_OFFSETS : PAST_DAY_OFFSETS).map((offset) => {
     const day = toOperatorTime().add(offset, "days");
     return Object.assign(document.createElement("button"), {
       textContent: day.format("YYYY-MM-DD"),

@@ -6,6 +6,8 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
 import { PhoneField } from "@/components/FormField";
+import { Row } from "@/components/Stack";
+import { ContactPickerButton } from "@/features/contacts/ContactPickerButton";
 import { AmountField } from "@/features/payment/AmountField";
 import { PaymentScreen } from "@/features/payment/PaymentScreen";
 import { SourceSelector, useSource } from "@/features/payment/SourceSelector";
@@ -18,7 +20,7 @@ const formSchema = z.object({ msisdn: msisdnSchema, amount: amountSchema });
 export function TopUpScreen(): ReactElement {
   const { t } = useTranslation();
   const params = useLocalSearchParams<{ msisdn?: string; amount?: string }>();
-  const { control } = useForm({
+  const { control, setValue } = useForm({
     mode: "onTouched",
     resolver: zodResolver(formSchema),
     defaultValues: { msisdn: formatPhoneInput(params.msisdn ?? ""), amount: params.amount ?? "" },
@@ -27,9 +29,21 @@ export function TopUpScreen(): ReactElement {
   const msisdn = parseMsisdn(values.msisdn ?? "");
   const [source, setSource] = useSource();
   const quote = useQuote(source, msisdn ? { type: "phone_balance", msisdn } : null, values.amount);
+  const contactPicker = (
+    <Row style={{ marginRight: -12 }}>
+      <ContactPickerButton
+        onPick={(picked) => setValue("msisdn", formatPhoneInput(picked), { shouldValidate: true })}
+      />
+    </Row>
+  );
   return (
     <PaymentScreen title={t("balances.topUpTitle")} quote={quote}>
-      <PhoneField control={control} name="msisdn" label={t("common.phoneNumber")} />
+      <PhoneField
+        control={control}
+        name="msisdn"
+        label={t("common.phoneNumber")}
+        trailing={contactPicker}
+      />
       <AmountField
         control={control}
         name="amount"

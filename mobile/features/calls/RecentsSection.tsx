@@ -46,7 +46,7 @@ interface RecentsSectionProps {
 }
 
 export function RecentsSection(props: RecentsSectionProps): ReactElement {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const getName = useNameLookup();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>(FILTERS[0]);
   const recents = useInfiniteQuery({
@@ -81,7 +81,6 @@ export function RecentsSection(props: RecentsSectionProps): ReactElement {
   return (
     <PagedList
       // The list memoizes its day titles.
-      key={i18n.language}
       query={recents}
       getGroupTitle={getDayTitle}
       renderItem={(group) => (

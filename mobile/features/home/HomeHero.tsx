@@ -101,7 +101,7 @@ export function HomeHero({ home }: { home: Home | undefined }): ReactElement {
         <BalanceTile
           label={t("common.cashback")}
           value={home?.wallet.cashbackBalance}
-          href="/wallet"
+          href="/cashback"
         />
         <BalanceTile label={t("points.title")} value={home?.points.balance} href="/points" />
       </Row>

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import type { ReactElement } from "react";
+import type { PropsWithChildren, ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { CachedDataNotice, ConnectionBanner } from "@/components/ConnectionBanner";
@@ -13,7 +13,7 @@ import { HomeHero } from "./HomeHero";
 import { PackageGauges, PackageGaugesSkeleton } from "./PackageGauges";
 import { QuickActions } from "./QuickActions";
 
-export function HomeScreen(): ReactElement {
+export function HomeScreen({ children }: PropsWithChildren): ReactElement {
   const { t } = useTranslation();
   const home = useHome();
   return (
@@ -21,7 +21,7 @@ export function HomeScreen(): ReactElement {
       <ConnectionBanner />
       <CachedDataNotice query={home} />
       <StaleLineNotice snapshot={home.data?.line} />
-      <QuickActions msisdn={home.data?.line.msisdn} />
+      <QuickActions home={home.data} />
       <SectionHeader
         title={t("home.packages")}
         action={{ label: t("usage.title"), onPress: () => router.push("/usage") }}
@@ -29,6 +29,7 @@ export function HomeScreen(): ReactElement {
       <QueryView query={home} skeleton={<PackageGaugesSkeleton />}>
         {({ packages }) => <PackageGauges packages={packages} />}
       </QueryView>
+      {children}
     </ScrollScreen>
   );
 }

@@ -1,17 +1,20 @@
 import { router } from "expo-router";
 import ArrowRightLeft from "lucide-react-native/icons/arrow-right-left";
+import MessageCircle from "lucide-react-native/icons/message-circle";
 import Plus from "lucide-react-native/icons/plus";
 import ScanLine from "lucide-react-native/icons/scan-line";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import type { Home } from "@/api/generated/endpoints.schemas";
 import { ActionRow, ActionTile } from "@/components/ActionTile";
 import { Card } from "@/components/Card";
 import { useIsOnline } from "@/hooks/useIsOnline";
 
-export function QuickActions({ msisdn }: { msisdn: string | undefined }): ReactElement {
+export function QuickActions({ home }: { home: Home | undefined }): ReactElement {
   const { t } = useTranslation();
   const isOffline = !useIsOnline();
+  const msisdn = home?.line.msisdn;
   return (
     <Card>
       <ActionRow>
@@ -35,6 +38,13 @@ export function QuickActions({ msisdn }: { msisdn: string | undefined }): ReactE
           label={t("qr.title")}
           isDisabled={isOffline}
           onPress={() => router.push("/qr")}
+        />
+        <ActionTile
+          icon={MessageCircle}
+          tone="green"
+          label={t("chat.action")}
+          badgeCount={home?.unreadMessageCount}
+          onPress={() => router.push("/chat")}
         />
       </ActionRow>
     </Card>

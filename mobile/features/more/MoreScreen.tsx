@@ -6,6 +6,7 @@ import ChartColumn from "lucide-react-native/icons/chart-column";
 import Gift from "lucide-react-native/icons/gift";
 import Info from "lucide-react-native/icons/info";
 import LogOut from "lucide-react-native/icons/log-out";
+import MessageCircle from "lucide-react-native/icons/message-circle";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import UsersRound from "lucide-react-native/icons/users-round";
 import type { ReactElement } from "react";
@@ -56,6 +57,13 @@ export function MoreScreen(): ReactElement {
         <LinkRow icon={UsersRound} tone="violet" title={t("lines.title")} href="/lines" />
         <LinkRow icon={Gift} tone="amber" title={t("points.title")} href="/points" />
         <LinkRow icon={ChartColumn} tone="blue" title={t("usage.title")} href="/usage" />
+        <LinkRow
+          icon={MessageCircle}
+          tone="green"
+          title={t("chat.title")}
+          href="/chat"
+          badgeCount={home?.unreadMessageCount}
+        />
       </ListCard>
       <ListCard>
         <LinkRow

@@ -9,6 +9,7 @@ import { LargeAmount } from "@/components/LargeAmount";
 import { ErrorNotice, Notice } from "@/components/Notice";
 import { OtpEntry } from "@/components/OtpEntry";
 import { Sheet, type SheetControls } from "@/components/Sheet";
+import { ListSkeleton } from "@/components/Skeleton";
 import { Column } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useCountdown } from "@/hooks/useCountdown";
@@ -110,6 +111,12 @@ export function ConfirmationSheet({
         {currentQuote.destination.conversion && !acceptedQuote && (
           <RateCountdown expiresAt={currentQuote.expiresAt} />
         )}
+        {quote.isShortOfFunds && !acceptedQuote && (
+          <Notice
+            tone="red"
+            message={t("payment.shortfall", { amount: formatMoney(currentQuote.shortfall) })}
+          />
+        )}
         {isOutcomeUnknown ? (
           <Notice tone="red" message={t("payment.outcomeUnknown")} />
         ) : (
@@ -125,7 +132,10 @@ export function ConfirmationSheet({
       {shownQuote ? (
         renderStep(shownQuote)
       ) : (
-        <ErrorNotice error={quote.error} onRetry={quote.refetch} />
+        <>
+          {quote.isLoading && <ListSkeleton rowCount={3} />}
+          <ErrorNotice error={quote.error} onRetry={quote.refetch} />
+        </>
       )}
     </Sheet>
   );

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import type { Control } from "react-hook-form";
+import type { Control, Path } from "react-hook-form";
 
 import type { ProviderField } from "@/api/generated/endpoints.schemas";
 import { FormField, PhoneField } from "@/components/FormField";
@@ -11,14 +11,18 @@ export interface ProviderFormValues {
   amount: string;
 }
 
-interface ProviderFieldInputsProps {
-  control: Control<ProviderFormValues>;
+interface ProviderFieldInputsProps<Values extends { fieldValues: FieldValues }, Output> {
+  control: Control<Values, unknown, Output>;
   fields: ProviderField[];
 }
 
-export function ProviderFieldInputs({ control, fields }: ProviderFieldInputsProps): ReactElement[] {
+export function ProviderFieldInputs<Values extends { fieldValues: FieldValues }, Output>({
+  control,
+  fields,
+}: ProviderFieldInputsProps<Values, Output>): ReactElement[] {
   return fields.map(({ key, label, inputType }) => {
-    const fieldProps = { control, name: `fieldValues.${key}` as const, label };
+    const name = `fieldValues.${key}` as Path<Values>; // TypeScript cannot resolve a generic Path.
+    const fieldProps = { control, name, label };
     if (inputType === "phone") return <PhoneField key={key} {...fieldProps} />;
     return (
       <FormField

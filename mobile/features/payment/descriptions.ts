@@ -8,7 +8,10 @@ import { i18n } from "@/utils/i18n";
 
 export type Operation = Quote | Transaction;
 
-export function describeCounterparty({ counterparty, accountNumber }: Operation): string {
+export function describeCounterparty({
+  counterparty,
+  accountNumber,
+}: Pick<Operation, "counterparty" | "accountNumber">): string {
   return accountNumber ? `${counterparty} · ${formatAccountNumber(accountNumber)}` : counterparty;
 }
 

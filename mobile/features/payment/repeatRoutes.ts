@@ -1,6 +1,6 @@
 import type { Href } from "expo-router";
 
-import type { Transaction } from "@/api/generated/endpoints.schemas";
+import type { Destination, Transaction } from "@/api/generated/endpoints.schemas";
 import { formatAmountInput, sumAmounts } from "@/utils/amounts";
 
 import { buildQrPaymentRoute } from "./qrRoutes";
@@ -19,8 +19,16 @@ export function getRepeatRestriction(transaction: Transaction): RepeatRestrictio
 export function getRepeatRoute(transaction: Transaction): Href | null {
   if (getRepeatRestriction(transaction)) return null;
   const { source, destination } = transaction;
-  const { msisdn, cardToken, cardName, surcharge = "0" } = destination;
-  const amount = formatAmountInput(sumAmounts([transaction.amount, `-${surcharge}`]));
+  const amount = sumAmounts([transaction.amount, `-${destination.surcharge ?? 0}`]);
+  if (source.type === "card" && destination.type === "wallet") {
+    return { pathname: "/add-money", params: { amount: formatAmountInput(amount) } };
+  }
+  return getFormRoute(destination, amount);
+}
+
+export function getFormRoute(destination: Destination, initialAmount: string): Href | null {
+  const { msisdn, cardToken, cardName } = destination;
+  const amount = formatAmountInput(initialAmount);
   switch (destination.type) {
     case "provider":
       return {
@@ -30,7 +38,7 @@ export function getRepeatRoute(transaction: Transaction): Href | null {
     case "phone_balance":
       return { pathname: "/top-up", params: { msisdn, amount } };
     case "wallet":
-      return { pathname: source.type === "card" ? "/add-money" : "/move", params: { amount } };
+      return { pathname: "/move", params: { amount } };
     case "card":
       return { pathname: "/transfer", params: { cardToken, cardName, amount } };
     case "recipient_wallet":

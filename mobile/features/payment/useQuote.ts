@@ -24,7 +24,14 @@ export function useQuote(
 ): QuoteQuery {
   const { amount } = parseAmount(amountText);
   const request = source && destination && amount ? { source, destination, amount } : null;
-  const query = useFormQuery(QUOTE_QUERY_NAME, request, createQuote);
+  return useQuoteQuery(request, createQuote);
+}
+
+export function useQuoteQuery<Input>(
+  input: Input | null,
+  fetchQuote: (input: Input) => Promise<Quote>,
+): QuoteQuery {
+  const query = useFormQuery(QUOTE_QUERY_NAME, input, fetchQuote);
   return {
     ...query,
     isShortOfFunds: isPositiveAmount(query.data?.shortfall),

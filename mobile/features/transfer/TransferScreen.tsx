@@ -18,6 +18,7 @@ import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/ListRow";
 import { Column, Row } from "@/components/Stack";
 import { FieldLabel } from "@/components/TextField";
+import { ContactPickerButton } from "@/features/contacts/ContactPickerButton";
 import { AmountField } from "@/features/payment/AmountField";
 import { listConversionDetails } from "@/features/payment/descriptions";
 import { PaymentScreen } from "@/features/payment/PaymentScreen";
@@ -105,7 +106,12 @@ export function TransferScreen(): ReactElement {
           autoComplete="off"
           maxLength={32}
           formatInput={formatRecipientInput}
-          trailing={<Row style={styles.fieldActions}>{scanButton}</Row>}
+          trailing={
+            <Row style={styles.fieldActions}>
+              <ContactPickerButton onPick={(msisdn) => selectRecipient({ msisdn })} />
+              {scanButton}
+            </Row>
+          }
         />
       )}
       {!cardToken && !recipientText && <RecentRecipients onSelect={selectRecipient} />}

@@ -1,10 +1,13 @@
 import { router } from "expo-router";
 import ArrowDownUp from "lucide-react-native/icons/arrow-down-up";
 import ArrowRightLeft from "lucide-react-native/icons/arrow-right-left";
+import CalendarSync from "lucide-react-native/icons/calendar-sync";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Plus from "lucide-react-native/icons/plus";
 import Search from "lucide-react-native/icons/search";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { ActionRow, ActionTile } from "@/components/ActionTile";
 import { Hero, TitleBar } from "@/components/Header";
@@ -13,27 +16,42 @@ import { LargeAmount } from "@/components/LargeAmount";
 import { Skeleton } from "@/components/Skeleton";
 import { Column } from "@/components/Stack";
 import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
 import { useHome } from "@/features/lines/useHome";
 import { useBalanceMask } from "@/hooks/useBalanceMask";
+import { useColors } from "@/hooks/useColors";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { formatMoney, formatNumber } from "@/utils/amounts";
 import { formatLastUpdated } from "@/utils/dates";
 
 function WalletBalance(): ReactElement {
   const { t } = useTranslation();
+  const colors = useColors();
   const home = useHome();
   const maskBalance = useBalanceMask();
   const isCached = !useIsOnline() || home.isRefetchError;
   if (!home.data) return <Skeleton width={200} height={68} isOnHeader />;
   const { balance, cashbackBalance } = home.data.wallet;
+  const cashback = `${t("common.cashback")} ${maskBalance(formatMoney(cashbackBalance))}`;
   return (
     <Column gap={6}>
       <LargeAmount isOnHeader text={maskBalance(formatNumber(balance))} />
-      <Text variant="caption" color="headerMuted">
-        {isCached
-          ? formatLastUpdated(home.dataUpdatedAt)
-          : `${t("common.cashback")} ${maskBalance(formatMoney(cashbackBalance))}`}
-      </Text>
+      {isCached ? (
+        <Text variant="caption" color="headerMuted">
+          {formatLastUpdated(home.dataUpdatedAt)}
+        </Text>
+      ) : (
+        <Touchable
+          label={cashback}
+          onPress={() => router.push("/cashback")}
+          style={styles.cashback}
+        >
+          <Text variant="caption" color="headerMuted">
+            {cashback}
+          </Text>
+          <ChevronRight size={14} color={colors.headerMuted} />
+        </Touchable>
+      )}
     </Column>
   );
 }
@@ -71,7 +89,24 @@ export function WalletHero(): ReactElement {
           label={t("wallet.move")}
           onPress={() => router.push("/move")}
         />
+        <ActionTile
+          {...tileProps}
+          icon={CalendarSync}
+          label={t("schedules.shortTitle")}
+          onPress={() => router.push("/schedules")}
+        />
       </ActionRow>
     </Hero>
   );
 }
+
+const styles = StyleSheet.create({
+  cashback: {
+    alignSelf: "flex-start",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 2,
+    paddingVertical: 13,
+    marginVertical: -13,
+  },
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { PropsWithChildren, ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { refreshAccountData } from "@/api/queryClient";
@@ -13,7 +13,7 @@ import { CardCarousel } from "./CardCarousel";
 import { CategoryGrid } from "./CategoryGrid";
 import { WalletHero } from "./WalletHero";
 
-export function WalletScreen(): ReactElement {
+export function WalletScreen({ children }: PropsWithChildren): ReactElement {
   const { t } = useTranslation();
   const home = useHome();
   const isOnline = useIsOnline();
@@ -24,6 +24,7 @@ export function WalletScreen(): ReactElement {
       <CardCarousel />
       <SectionHeader title={t("wallet.services")} />
       <CategoryGrid />
+      {children}
     </ScrollScreen>
   );
 }

@@ -1,5 +1,4 @@
 # flask-smorest's decorators are untyped.
-# mypy: allow-untyped-decorators
 import uuid
 
 from flask import request

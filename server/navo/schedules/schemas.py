@@ -46,14 +46,18 @@ class ScheduleRequestSchema(ScheduleTermsSchema):
 class ScheduleSchema(PayeeSchema, ScheduleTermsSchema):
     template_id = fields.UUID(required=True, allow_none=True)
     status = fields.Enum(ScheduleStatus, by_value=True, required=True)
-    problem = fields.Enum(RunProblem, by_value=True, required=True, allow_none=True)
+    problem = fields.Enum(
+        RunProblem, by_value=True, required=True, allow_none=True, metadata={"nullable": True}
+    )
     first_shortfall_on = fields.Date(required=True, allow_none=True)
 
 
 class ScheduleRunSchema(ApiSchema):
     id = fields.UUID(required=True)
     due_on = fields.Date(required=True)
-    problem = fields.Enum(RunProblem, by_value=True, required=True, allow_none=True)
+    problem = fields.Enum(
+        RunProblem, by_value=True, required=True, allow_none=True, metadata={"nullable": True}
+    )
     transaction = fields.Nested(TransactionSchema, required=True, allow_none=True)
 
 

@@ -2,10 +2,11 @@ import { Tabs } from "expo-router";
 import type { ReactElement } from "react";
 
 import { useMissedCallCount } from "@/features/calls/useMissedCallCount";
+import { useHome } from "@/features/lines/useHome";
 import { TabBar } from "@/features/shell/TabBar";
 
 export default function TabLayout(): ReactElement {
-  const badgeCounts = { calls: useMissedCallCount() };
+  const badgeCounts = { calls: useMissedCallCount(), more: useHome().data?.unreadMessageCount };
   return (
     <Tabs
       screenOptions={{ headerShown: false }}

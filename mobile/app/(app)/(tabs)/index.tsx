@@ -1,1 +1,12 @@
-export { HomeScreen as default } from "@/features/home/HomeScreen";
+import type { ReactElement } from "react";
+
+import { HomeScreen } from "@/features/home/HomeScreen";
+import { UpcomingSchedules } from "@/features/schedules/UpcomingSchedules";
+
+export default function HomeRoute(): ReactElement {
+  return (
+    <HomeScreen>
+      <UpcomingSchedules />
+    </HomeScreen>
+  );
+}
