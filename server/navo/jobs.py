@@ -4,10 +4,11 @@ from datetime import timedelta
 from typing import Any
 
 from celery import Celery, Task
-from flask import Flask, has_app_context
+from flask import Flask, current_app, has_app_context
 
+from navo.metrics import define_state_gauge
 from navo.redis_client import REDIS_OPTIONS
-from navo.settings import Settings
+from navo.settings import Settings, get_settings
 
 
 class AppContextTask(Task):  # type: ignore[type-arg]  # Task is generic only in its stubs
@@ -28,6 +29,12 @@ def schedule_task(task: "Task[[], None]", interval: timedelta) -> None:
         "schedule": interval,
         "options": {"expires": interval.total_seconds()},
     }
+
+
+@define_state_gauge("navo_queue_depth", "Tasks that wait for a worker.")
+def get_queue_depth() -> float:
+    key = f"{get_settings().redis_namespace}:{celery.conf.task_default_queue}"
+    return float(current_app.extensions["redis"].llen(key))
 
 
 def configure_celery(app: Flask, settings: Settings) -> None:

@@ -7,6 +7,8 @@ import uuid
 import structlog
 from flask import Flask, Response, g, request
 
+from navo.metrics import REQUEST_DURATION
+
 logger = structlog.get_logger()
 
 
@@ -42,10 +44,12 @@ def register_request_logging(app: Flask) -> None:
     @app.after_request
     def log_request(response: Response) -> Response:
         response.headers["X-Request-Id"] = g.request_id
+        duration = time.monotonic() - g.request_start_time
+        REQUEST_DURATION.labels(request.endpoint, response.status_code).observe(duration)
         logger.info(
             "request",
             endpoint=request.endpoint,
             status=response.status_code,
-            duration_ms=round((time.monotonic() - g.request_start_time) * 1000),
+            duration_ms=round(duration * 1000),
         )
         return response

@@ -17,6 +17,8 @@ class Settings(BaseSettings):
     secret_key: str = Field(min_length=MIN_SECRET_LENGTH)
     operator_secret: str = Field(min_length=MIN_SECRET_LENGTH)
     trusted_proxy_count: int = 0
+    metrics_host: str = "127.0.0.1"
+    metrics_port: int | None = None
 
     gateway_timeout_seconds: float = 5
     sms_url: str

@@ -1,6 +1,9 @@
 """Production entry of the API: `gunicorn --worker-class gevent navo.wsgi:app`."""
 
 from navo.app import create_app
+from navo.metrics import start_metrics_server
 from navo.settings import load_settings
 
-app = create_app(load_settings())
+settings = load_settings()
+app = create_app(settings)
+start_metrics_server(settings)

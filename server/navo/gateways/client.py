@@ -9,6 +9,7 @@ from requests.adapters import HTTPAdapter
 
 from navo.database import JsonObject
 from navo.errors import ApiError
+from navo.metrics import GATEWAY_ERRORS
 from navo.settings import get_settings
 
 MAX_IDLE_CONNECTIONS = 200
@@ -52,6 +53,7 @@ def send_request(gateway: str, method: str, url: str, **options: Any) -> request
     except requests.RequestException as error:
         # The exception text holds the URL, whose query can hold a password or a one-time code.
         logger.warning("gateway_unavailable", gateway=gateway, error=type(error).__name__)
+        GATEWAY_ERRORS.labels(gateway, type(error).__name__).inc()
         raise GatewayUnavailableError(gateway) from None
     return response
 
@@ -66,5 +68,6 @@ def request_json(gateway: str, method: str, url: str, token: str, **options: Any
             raise GatewayRefusedError(gateway, body["code"])
     except (ValueError, KeyError):
         logger.warning("gateway_response_invalid", gateway=gateway, status=response.status_code)
+        GATEWAY_ERRORS.labels(gateway, "InvalidResponse").inc()
         raise GatewayUnavailableError(gateway) from None
     return body

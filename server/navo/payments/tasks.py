@@ -4,11 +4,12 @@ import uuid
 from datetime import timedelta
 
 import structlog
-from sqlalchemy import select
+from sqlalchemy import func, select
 
 from navo.database import db
 from navo.jobs import celery, schedule_task
 from navo.market import get_current_time
+from navo.metrics import define_state_gauge
 from navo.payments.models import Transaction
 from navo.payments.steps import run_steps
 
@@ -44,6 +45,16 @@ def reconcile_pending_transactions() -> None:
 def reconcile_transaction(transaction_id: str) -> None:
     transaction = db.session.get_one(Transaction, uuid.UUID(transaction_id), populate_existing=True)
     run_steps(transaction, should_notify=True)
+
+
+@define_state_gauge(
+    "navo_oldest_pending_transaction_age_seconds", "Age of the oldest unsettled transaction."
+)
+def get_oldest_pending_age() -> float:
+    created_at = db.session.scalar(
+        select(func.min(Transaction.created_at)).where(Transaction.next_attempt_at.is_not(None))
+    )
+    return (get_current_time() - created_at).total_seconds() if created_at else 0
 
 
 schedule_task(reconcile_pending_transactions, timedelta(seconds=5))
