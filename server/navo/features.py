@@ -41,6 +41,9 @@ from navo.schedules import routes as schedule_routes
 from navo.schedules import tasks as schedule_tasks
 from navo.schedules import template_routes
 from navo.schedules.schemas import ScheduleEventSchema
+from navo.security import ledger_verification, request_checks
+from navo.security import operator_routes as security_operator_routes
+from navo.security import routes as security_routes
 from navo.usage import routes as usage_routes
 
 BLUEPRINTS = [
@@ -55,6 +58,7 @@ BLUEPRINTS = [
     health_routes.blueprint,
     history_routes.blueprint,
     home_routes.blueprint,
+    ledger_verification.blueprint,
     line_operator_routes.blueprint,
     line_routes.blueprint,
     merchant_routes.blueprint,
@@ -67,7 +71,10 @@ BLUEPRINTS = [
     point_routes.blueprint,
     profile_routes.blueprint,
     provider_routes.blueprint,
+    request_checks.blueprint,
     schedule_routes.blueprint,
+    security_operator_routes.blueprint,
+    security_routes.blueprint,
     template_routes.blueprint,
     usage_routes.blueprint,
 ]

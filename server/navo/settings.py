@@ -1,10 +1,13 @@
 """Settings, read from environment variables of the same name in upper case."""
 
+from decimal import Decimal
+
 from flask import current_app
 from pydantic import Field, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_SECRET_LENGTH = 32
+VERSION_PATTERN = r"^[0-9]{1,6}\.[0-9]{1,6}\.[0-9]{1,6}$"
 
 
 class Settings(BaseSettings):
@@ -19,6 +22,11 @@ class Settings(BaseSettings):
     trusted_proxy_count: int = 0
     metrics_host: str = "127.0.0.1"
     metrics_port: int | None = None
+
+    daily_outgoing_limit: Decimal = Field(default=Decimal("20000.00"), gt=0)
+    min_app_version: str = Field(default="1.0.0", pattern=VERSION_PATTERN)
+    android_store_url: str = "https://play.google.com/store/apps/details?id=tj.telecomsuper.navo"
+    ios_store_url: str = "https://apps.apple.com"
 
     gateway_timeout_seconds: float = 5
     sms_url: str

@@ -785,6 +785,59 @@ export interface Refund {
   status: RefundStatus;
 }
 
+export type UnsettledTransactionStatus = typeof UnsettledTransactionStatus[keyof typeof UnsettledTransactionStatus];
+
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const UnsettledTransactionStatus = {
+  pending: 'pending',
+  success: 'success',
+  failed: 'failed',
+  reversed: 'reversed',
+} as const;
+
+export type UnsettledTransactionStep = string | null;
+
+export type UnsettledTransactionKind = typeof UnsettledTransactionKind[keyof typeof UnsettledTransactionKind];
+
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const UnsettledTransactionKind = {
+  payment: 'payment',
+  qr: 'qr',
+  topup_in: 'topup_in',
+  topup_out: 'topup_out',
+  card_transfer: 'card_transfer',
+  foreign_transfer: 'foreign_transfer',
+  wallet_transfer: 'wallet_transfer',
+  cashback: 'cashback',
+  fine: 'fine',
+} as const;
+
+export interface UnsettledTransaction {
+  id: string;
+  status: UnsettledTransactionStatus;
+  step: UnsettledTransactionStep;
+  kind: UnsettledTransactionKind;
+  total: string;
+  createdAt: string;
+}
+
+export type ResolutionRequestStep = typeof ResolutionRequestStep[keyof typeof ResolutionRequestStep];
+
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const ResolutionRequestStep = {
+  debit_source: 'debit_source',
+  credit_destination: 'credit_destination',
+  refund_source: 'refund_source',
+} as const;
+
+export interface ResolutionRequest {
+  step: ResolutionRequestStep;
+  wasApplied: boolean;
+}
+
 export interface QuoteRequest {
   source: Source;
   destination: Destination;
@@ -931,6 +984,17 @@ export interface PinRequest {
 
 export interface PinChange {
   currentPin: string;
+  newPin: string;
+}
+
+export type PinResetEffectiveAt = string | null;
+
+export interface PinReset {
+  effectiveAt: PinResetEffectiveAt;
+}
+
+export interface PinResetRequest {
+  otp: string;
   newPin: string;
 }
 
@@ -1269,6 +1333,29 @@ export interface AutoTopUp {
 export interface AutoTopUpRequest {
   threshold: string;
   amount: string;
+}
+
+export interface SessionRevocationRequest {
+  msisdn: string;
+}
+
+export interface SessionRevocation {
+  accountId: string;
+}
+
+export type RestrictionRestrictedUntil = string | null;
+
+export interface Restriction {
+  restrictedUntil: RestrictionRestrictedUntil;
+  hasPin: boolean;
+  msisdn: string;
+  packages: Package[];
+}
+
+export interface ClosureStatus {
+  balance: string;
+  cashbackBalance: string;
+  hasPendingTransactions: boolean;
 }
 
 export type TemplateCategory = typeof TemplateCategory[keyof typeof TemplateCategory];

@@ -33,6 +33,7 @@ import type {
   CardTokenRequest,
   CellularCallBatch,
   ChatMessage,
+  ClosureStatus,
   ContactHashes,
   DefaultErrorResponse,
   DeviceList,
@@ -73,6 +74,8 @@ import type {
   PhotoFile,
   PinChange,
   PinRequest,
+  PinReset,
+  PinResetRequest,
   PinStatus,
   PointsCredit,
   PointsCreditResult,
@@ -93,12 +96,16 @@ import type {
   RefreshRequest,
   Refund,
   RefundRequest,
+  ResolutionRequest,
+  Restriction,
   RewardList,
   Schedule,
   ScheduleRequest,
   ScheduleRunPage,
   ScheduleTerms,
   SearchFinesParams,
+  SessionRevocation,
+  SessionRevocationRequest,
   Statement,
   SubmitPaymentHeaders,
   SubmitTransferHeaders,
@@ -110,6 +117,7 @@ import type {
   TransactionPage,
   TransferRequest,
   UnprocessableEntityResponse,
+  UnsettledTransaction,
   UploadChatPhotoParams,
   UploadedPhoto,
   Usage,
@@ -3620,6 +3628,164 @@ export const useReportRefund = <TError = ErrorType<UnprocessableEntityResponse |
       return useMutation(mutationOptions, queryClient);
     }
     
+/**
+ * @summary List the oldest transactions that have been unsettled for over 24 hours.
+ */
+export const listOverdueTransactions = (
+    
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<UnsettledTransaction[]>(
+      {url: `/operator/overdue-transactions`, method: 'GET', signal
+    },
+      options);
+    }
+  
+
+
+
+export const getListOverdueTransactionsQueryKey = () => {
+    return [
+    `/operator/overdue-transactions`
+    ] as const;
+    }
+
+    
+export const getListOverdueTransactionsQueryOptions = <TData = Awaited<ReturnType<typeof listOverdueTransactions>>, TError = ErrorType<DefaultErrorResponse>>( options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listOverdueTransactions>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getListOverdueTransactionsQueryKey();
+
+  
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof listOverdueTransactions>>> = ({ signal }) => listOverdueTransactions(requestOptions, signal);
+
+      
+
+      
+
+   return  { queryKey, queryFn, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof listOverdueTransactions>>, TError, TData> & { queryKey: DataTag<QueryKey, TData, TError> }
+}
+
+export type ListOverdueTransactionsQueryResult = NonNullable<Awaited<ReturnType<typeof listOverdueTransactions>>>
+export type ListOverdueTransactionsQueryError = ErrorType<DefaultErrorResponse>
+
+
+export function useListOverdueTransactions<TData = Awaited<ReturnType<typeof listOverdueTransactions>>, TError = ErrorType<DefaultErrorResponse>>(
+  options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof listOverdueTransactions>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listOverdueTransactions>>,
+          TError,
+          Awaited<ReturnType<typeof listOverdueTransactions>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+export function useListOverdueTransactions<TData = Awaited<ReturnType<typeof listOverdueTransactions>>, TError = ErrorType<DefaultErrorResponse>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listOverdueTransactions>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof listOverdueTransactions>>,
+          TError,
+          Awaited<ReturnType<typeof listOverdueTransactions>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+export function useListOverdueTransactions<TData = Awaited<ReturnType<typeof listOverdueTransactions>>, TError = ErrorType<DefaultErrorResponse>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listOverdueTransactions>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+/**
+ * @summary List the oldest transactions that have been unsettled for over 24 hours.
+ */
+
+export function useListOverdueTransactions<TData = Awaited<ReturnType<typeof listOverdueTransactions>>, TError = ErrorType<DefaultErrorResponse>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof listOverdueTransactions>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient 
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> } {
+
+  const queryOptions = getListOverdueTransactionsQueryOptions(options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> };
+
+  query.queryKey = queryOptions.queryKey ;
+
+  return query;
+}
+
+
+
+
+/**
+ * @summary State whether the external system applied the reference `<transaction_id>:<step>`.
+ */
+export const resolveTransaction = (
+    transactionId: string,
+    resolutionRequest: ResolutionRequest,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<UnsettledTransaction>(
+      {url: `/operator/transactions/${transactionId}/resolution`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: resolutionRequest, signal
+    },
+      options);
+    }
+  
+
+
+export const getResolveTransactionMutationOptions = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof resolveTransaction>>, TError,{transactionId: string;data: ResolutionRequest}, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof resolveTransaction>>, TError,{transactionId: string;data: ResolutionRequest}, TContext> => {
+
+const mutationKey = ['resolveTransaction'];
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+      
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof resolveTransaction>>, {transactionId: string;data: ResolutionRequest}> = (props) => {
+          const {transactionId,data} = props ?? {};
+
+          return  resolveTransaction(transactionId,data,requestOptions)
+        }
+
+        
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type ResolveTransactionMutationResult = NonNullable<Awaited<ReturnType<typeof resolveTransaction>>>
+    export type ResolveTransactionMutationBody = ResolutionRequest
+    export type ResolveTransactionMutationError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>
+
+    /**
+ * @summary State whether the external system applied the reference `<transaction_id>:<step>`.
+ */
+export const useResolveTransaction = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof resolveTransaction>>, TError,{transactionId: string;data: ResolutionRequest}, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof resolveTransaction>>,
+        TError,
+        {transactionId: string;data: ResolutionRequest},
+        TContext
+      > => {
+
+      const mutationOptions = getResolveTransactionMutationOptions(options);
+
+      return useMutation(mutationOptions, queryClient);
+    }
+    
 export const createQuote = (
     quoteRequest: QuoteRequest,
  options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
@@ -4501,6 +4667,270 @@ const {mutation: mutationOptions, request: requestOptions} = options ?
       > => {
 
       const mutationOptions = getVerifyPinMutationOptions(options);
+
+      return useMutation(mutationOptions, queryClient);
+    }
+    
+export const getPinReset = (
+    
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<PinReset>(
+      {url: `/pin/reset`, method: 'GET', signal
+    },
+      options);
+    }
+  
+
+
+
+export const getGetPinResetQueryKey = () => {
+    return [
+    `/pin/reset`
+    ] as const;
+    }
+
+    
+export const getGetPinResetQueryOptions = <TData = Awaited<ReturnType<typeof getPinReset>>, TError = ErrorType<DefaultErrorResponse>>( options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getPinReset>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetPinResetQueryKey();
+
+  
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getPinReset>>> = ({ signal }) => getPinReset(requestOptions, signal);
+
+      
+
+      
+
+   return  { queryKey, queryFn, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getPinReset>>, TError, TData> & { queryKey: DataTag<QueryKey, TData, TError> }
+}
+
+export type GetPinResetQueryResult = NonNullable<Awaited<ReturnType<typeof getPinReset>>>
+export type GetPinResetQueryError = ErrorType<DefaultErrorResponse>
+
+
+export function useGetPinReset<TData = Awaited<ReturnType<typeof getPinReset>>, TError = ErrorType<DefaultErrorResponse>>(
+  options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getPinReset>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getPinReset>>,
+          TError,
+          Awaited<ReturnType<typeof getPinReset>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+export function useGetPinReset<TData = Awaited<ReturnType<typeof getPinReset>>, TError = ErrorType<DefaultErrorResponse>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getPinReset>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getPinReset>>,
+          TError,
+          Awaited<ReturnType<typeof getPinReset>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+export function useGetPinReset<TData = Awaited<ReturnType<typeof getPinReset>>, TError = ErrorType<DefaultErrorResponse>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getPinReset>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+
+export function useGetPinReset<TData = Awaited<ReturnType<typeof getPinReset>>, TError = ErrorType<DefaultErrorResponse>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getPinReset>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient 
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> } {
+
+  const queryOptions = getGetPinResetQueryOptions(options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> };
+
+  query.queryKey = queryOptions.queryKey ;
+
+  return query;
+}
+
+
+
+
+/**
+ * @summary Replace the PIN with `newPin` in 24 hours, and tell every device.
+ */
+export const startPinReset = (
+    pinResetRequest: PinResetRequest,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<PinReset>(
+      {url: `/pin/reset`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: pinResetRequest, signal
+    },
+      options);
+    }
+  
+
+
+export const getStartPinResetMutationOptions = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof startPinReset>>, TError,{data: PinResetRequest}, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof startPinReset>>, TError,{data: PinResetRequest}, TContext> => {
+
+const mutationKey = ['startPinReset'];
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+      
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof startPinReset>>, {data: PinResetRequest}> = (props) => {
+          const {data} = props ?? {};
+
+          return  startPinReset(data,requestOptions)
+        }
+
+        
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type StartPinResetMutationResult = NonNullable<Awaited<ReturnType<typeof startPinReset>>>
+    export type StartPinResetMutationBody = PinResetRequest
+    export type StartPinResetMutationError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>
+
+    /**
+ * @summary Replace the PIN with `newPin` in 24 hours, and tell every device.
+ */
+export const useStartPinReset = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof startPinReset>>, TError,{data: PinResetRequest}, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof startPinReset>>,
+        TError,
+        {data: PinResetRequest},
+        TContext
+      > => {
+
+      const mutationOptions = getStartPinResetMutationOptions(options);
+
+      return useMutation(mutationOptions, queryClient);
+    }
+    
+export const cancelPinReset = (
+    
+ options?: SecondParameter<typeof sendRequest>,) => {
+      
+      
+      return sendRequest<void>(
+      {url: `/pin/reset`, method: 'DELETE'
+    },
+      options);
+    }
+  
+
+
+export const getCancelPinResetMutationOptions = <TError = ErrorType<DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof cancelPinReset>>, TError,void, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof cancelPinReset>>, TError,void, TContext> => {
+
+const mutationKey = ['cancelPinReset'];
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+      
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof cancelPinReset>>, void> = () => {
+          
+
+          return  cancelPinReset(requestOptions)
+        }
+
+        
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type CancelPinResetMutationResult = NonNullable<Awaited<ReturnType<typeof cancelPinReset>>>
+    
+    export type CancelPinResetMutationError = ErrorType<DefaultErrorResponse>
+
+    export const useCancelPinReset = <TError = ErrorType<DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof cancelPinReset>>, TError,void, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof cancelPinReset>>,
+        TError,
+        void,
+        TContext
+      > => {
+
+      const mutationOptions = getCancelPinResetMutationOptions(options);
+
+      return useMutation(mutationOptions, queryClient);
+    }
+    
+export const requestPinResetOtp = (
+    
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<OtpChallenge>(
+      {url: `/pin/reset/otp`, method: 'POST', signal
+    },
+      options);
+    }
+  
+
+
+export const getRequestPinResetOtpMutationOptions = <TError = ErrorType<DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof requestPinResetOtp>>, TError,void, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof requestPinResetOtp>>, TError,void, TContext> => {
+
+const mutationKey = ['requestPinResetOtp'];
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+      
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof requestPinResetOtp>>, void> = () => {
+          
+
+          return  requestPinResetOtp(requestOptions)
+        }
+
+        
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type RequestPinResetOtpMutationResult = NonNullable<Awaited<ReturnType<typeof requestPinResetOtp>>>
+    
+    export type RequestPinResetOtpMutationError = ErrorType<DefaultErrorResponse>
+
+    export const useRequestPinResetOtp = <TError = ErrorType<DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof requestPinResetOtp>>, TError,void, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof requestPinResetOtp>>,
+        TError,
+        void,
+        TContext
+      > => {
+
+      const mutationOptions = getRequestPinResetOtpMutationOptions(options);
 
       return useMutation(mutationOptions, queryClient);
     }
@@ -6258,6 +6688,311 @@ const {mutation: mutationOptions, request: requestOptions} = options ?
       > => {
 
       const mutationOptions = getDeleteAutoTopUpMutationOptions(options);
+
+      return useMutation(mutationOptions, queryClient);
+    }
+    
+/**
+ * @summary Sign out every device of the account whose primary line is `msisdn`.
+ */
+export const revokeAccountSessions = (
+    sessionRevocationRequest: SessionRevocationRequest,
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<SessionRevocation>(
+      {url: `/operator/session-revocations`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: sessionRevocationRequest, signal
+    },
+      options);
+    }
+  
+
+
+export const getRevokeAccountSessionsMutationOptions = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof revokeAccountSessions>>, TError,{data: SessionRevocationRequest}, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof revokeAccountSessions>>, TError,{data: SessionRevocationRequest}, TContext> => {
+
+const mutationKey = ['revokeAccountSessions'];
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+      
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof revokeAccountSessions>>, {data: SessionRevocationRequest}> = (props) => {
+          const {data} = props ?? {};
+
+          return  revokeAccountSessions(data,requestOptions)
+        }
+
+        
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type RevokeAccountSessionsMutationResult = NonNullable<Awaited<ReturnType<typeof revokeAccountSessions>>>
+    export type RevokeAccountSessionsMutationBody = SessionRevocationRequest
+    export type RevokeAccountSessionsMutationError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>
+
+    /**
+ * @summary Sign out every device of the account whose primary line is `msisdn`.
+ */
+export const useRevokeAccountSessions = <TError = ErrorType<UnprocessableEntityResponse | DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof revokeAccountSessions>>, TError,{data: SessionRevocationRequest}, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof revokeAccountSessions>>,
+        TError,
+        {data: SessionRevocationRequest},
+        TContext
+      > => {
+
+      const mutationOptions = getRevokeAccountSessionsMutationOptions(options);
+
+      return useMutation(mutationOptions, queryClient);
+    }
+    
+/**
+ * @summary Return all that a session sees of the account while a SIM change restricts it.
+ */
+export const getRestriction = (
+    
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<Restriction>(
+      {url: `/restriction`, method: 'GET', signal
+    },
+      options);
+    }
+  
+
+
+
+export const getGetRestrictionQueryKey = () => {
+    return [
+    `/restriction`
+    ] as const;
+    }
+
+    
+export const getGetRestrictionQueryOptions = <TData = Awaited<ReturnType<typeof getRestriction>>, TError = ErrorType<DefaultErrorResponse>>( options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getRestriction>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetRestrictionQueryKey();
+
+  
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getRestriction>>> = ({ signal }) => getRestriction(requestOptions, signal);
+
+      
+
+      
+
+   return  { queryKey, queryFn, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getRestriction>>, TError, TData> & { queryKey: DataTag<QueryKey, TData, TError> }
+}
+
+export type GetRestrictionQueryResult = NonNullable<Awaited<ReturnType<typeof getRestriction>>>
+export type GetRestrictionQueryError = ErrorType<DefaultErrorResponse>
+
+
+export function useGetRestriction<TData = Awaited<ReturnType<typeof getRestriction>>, TError = ErrorType<DefaultErrorResponse>>(
+  options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getRestriction>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getRestriction>>,
+          TError,
+          Awaited<ReturnType<typeof getRestriction>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+export function useGetRestriction<TData = Awaited<ReturnType<typeof getRestriction>>, TError = ErrorType<DefaultErrorResponse>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getRestriction>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getRestriction>>,
+          TError,
+          Awaited<ReturnType<typeof getRestriction>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+export function useGetRestriction<TData = Awaited<ReturnType<typeof getRestriction>>, TError = ErrorType<DefaultErrorResponse>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getRestriction>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+/**
+ * @summary Return all that a session sees of the account while a SIM change restricts it.
+ */
+
+export function useGetRestriction<TData = Awaited<ReturnType<typeof getRestriction>>, TError = ErrorType<DefaultErrorResponse>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getRestriction>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient 
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> } {
+
+  const queryOptions = getGetRestrictionQueryOptions(options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> };
+
+  query.queryKey = queryOptions.queryKey ;
+
+  return query;
+}
+
+
+
+
+/**
+ * @summary Return what prevents the account's closure.
+ */
+export const getClosureStatus = (
+    
+ options?: SecondParameter<typeof sendRequest>,signal?: AbortSignal
+) => {
+      
+      
+      return sendRequest<ClosureStatus>(
+      {url: `/account/closure`, method: 'GET', signal
+    },
+      options);
+    }
+  
+
+
+
+export const getGetClosureStatusQueryKey = () => {
+    return [
+    `/account/closure`
+    ] as const;
+    }
+
+    
+export const getGetClosureStatusQueryOptions = <TData = Awaited<ReturnType<typeof getClosureStatus>>, TError = ErrorType<DefaultErrorResponse>>( options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getClosureStatus>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+) => {
+
+const {query: queryOptions, request: requestOptions} = options ?? {};
+
+  const queryKey =  queryOptions?.queryKey ?? getGetClosureStatusQueryKey();
+
+  
+
+    const queryFn: QueryFunction<Awaited<ReturnType<typeof getClosureStatus>>> = ({ signal }) => getClosureStatus(requestOptions, signal);
+
+      
+
+      
+
+   return  { queryKey, queryFn, ...queryOptions} as UseQueryOptions<Awaited<ReturnType<typeof getClosureStatus>>, TError, TData> & { queryKey: DataTag<QueryKey, TData, TError> }
+}
+
+export type GetClosureStatusQueryResult = NonNullable<Awaited<ReturnType<typeof getClosureStatus>>>
+export type GetClosureStatusQueryError = ErrorType<DefaultErrorResponse>
+
+
+export function useGetClosureStatus<TData = Awaited<ReturnType<typeof getClosureStatus>>, TError = ErrorType<DefaultErrorResponse>>(
+  options: { query:Partial<UseQueryOptions<Awaited<ReturnType<typeof getClosureStatus>>, TError, TData>> & Pick<
+        DefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getClosureStatus>>,
+          TError,
+          Awaited<ReturnType<typeof getClosureStatus>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  DefinedUseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+export function useGetClosureStatus<TData = Awaited<ReturnType<typeof getClosureStatus>>, TError = ErrorType<DefaultErrorResponse>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getClosureStatus>>, TError, TData>> & Pick<
+        UndefinedInitialDataOptions<
+          Awaited<ReturnType<typeof getClosureStatus>>,
+          TError,
+          Awaited<ReturnType<typeof getClosureStatus>>
+        > , 'initialData'
+      >, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+export function useGetClosureStatus<TData = Awaited<ReturnType<typeof getClosureStatus>>, TError = ErrorType<DefaultErrorResponse>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getClosureStatus>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient
+  ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> }
+/**
+ * @summary Return what prevents the account's closure.
+ */
+
+export function useGetClosureStatus<TData = Awaited<ReturnType<typeof getClosureStatus>>, TError = ErrorType<DefaultErrorResponse>>(
+  options?: { query?:Partial<UseQueryOptions<Awaited<ReturnType<typeof getClosureStatus>>, TError, TData>>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient 
+ ):  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> } {
+
+  const queryOptions = getGetClosureStatusQueryOptions(options)
+
+  const query = useQuery(queryOptions, queryClient) as  UseQueryResult<TData, TError> & { queryKey: DataTag<QueryKey, TData, TError> };
+
+  query.queryKey = queryOptions.queryKey ;
+
+  return query;
+}
+
+
+
+
+export const closeAccount = (
+    
+ options?: SecondParameter<typeof sendRequest>,) => {
+      
+      
+      return sendRequest<void>(
+      {url: `/account`, method: 'DELETE'
+    },
+      options);
+    }
+  
+
+
+export const getCloseAccountMutationOptions = <TError = ErrorType<DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof closeAccount>>, TError,void, TContext>, request?: SecondParameter<typeof sendRequest>}
+): UseMutationOptions<Awaited<ReturnType<typeof closeAccount>>, TError,void, TContext> => {
+
+const mutationKey = ['closeAccount'];
+const {mutation: mutationOptions, request: requestOptions} = options ?
+      options.mutation && 'mutationKey' in options.mutation && options.mutation.mutationKey ?
+      options
+      : {...options, mutation: {...options.mutation, mutationKey}}
+      : {mutation: { mutationKey, }, request: undefined};
+
+      
+
+
+      const mutationFn: MutationFunction<Awaited<ReturnType<typeof closeAccount>>, void> = () => {
+          
+
+          return  closeAccount(requestOptions)
+        }
+
+        
+
+
+  return  { mutationFn, ...mutationOptions }}
+
+    export type CloseAccountMutationResult = NonNullable<Awaited<ReturnType<typeof closeAccount>>>
+    
+    export type CloseAccountMutationError = ErrorType<DefaultErrorResponse>
+
+    export const useCloseAccount = <TError = ErrorType<DefaultErrorResponse>,
+    TContext = unknown>(options?: { mutation?:UseMutationOptions<Awaited<ReturnType<typeof closeAccount>>, TError,void, TContext>, request?: SecondParameter<typeof sendRequest>}
+ , queryClient?: QueryClient): UseMutationResult<
+        Awaited<ReturnType<typeof closeAccount>>,
+        TError,
+        void,
+        TContext
+      > => {
+
+      const mutationOptions = getCloseAccountMutationOptions(options);
 
       return useMutation(mutationOptions, queryClient);
     }

@@ -8,6 +8,7 @@ from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
 
 from navo.accounts.models import Account, Session
+from navo.accounts.restrictions import ALLOWED_ENDPOINTS, raise_if_restricted
 from navo.database import db
 from navo.errors import UnauthorizedError
 from navo.openapi import Blueprint
@@ -25,8 +26,11 @@ def load_session(access_token: str) -> Session:
 
 
 def authenticate_request() -> None:
-    if request.method != "OPTIONS":
-        g.session = load_session(request.headers.get("Authorization", "").removeprefix("Bearer "))
+    if request.method == "OPTIONS":
+        return
+    g.session = load_session(request.headers.get("Authorization", "").removeprefix("Bearer "))
+    if request.endpoint not in ALLOWED_ENDPOINTS:
+        raise_if_restricted(g.session)
 
 
 def create_user_blueprint(name: str) -> Blueprint:

@@ -48,6 +48,10 @@ class Session(Model):
     # The generation of the newest refresh token that the client has presented.
     used_refresh_generation: Mapped[int] = mapped_column(default=0)
     socket_id: Mapped[str | None]
+    # Whether this session has created or entered the wallet PIN, which also ends its restriction.
+    is_pin_confirmed: Mapped[bool] = mapped_column(default=False, server_default="false")
+    # Set when the session began after a SIM change; see restrictions.py.
+    restricted_until: Mapped[datetime | None]
     created_at: Mapped[CreationTime]
     expires_at: Mapped[datetime]
 

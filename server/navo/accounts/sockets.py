@@ -13,6 +13,7 @@ from sqlalchemy import update
 
 from navo.accounts.authentication import load_session
 from navo.accounts.models import Session
+from navo.accounts.restrictions import ALLOWED_EVENTS, raise_if_restricted
 from navo.accounts.sessions import disconnect_socket
 from navo.database import JsonObject, db
 from navo.errors import ApiError, InvalidRequestError, UnauthorizedError
@@ -82,6 +83,8 @@ def handle_socket_event(event: str, schema: type[Schema]) -> Callable[[EventHand
                 return {"error": UnauthorizedError().body}
             with force_locale(g.session.account.language):
                 try:
+                    if event not in ALLOWED_EVENTS:
+                        raise_if_restricted(g.session)
                     return {"data": handler(**schema().load(payload or {}))}
                 except ValidationError as error:
                     return {"error": InvalidRequestError(error.messages).body}

@@ -4,6 +4,7 @@ from flask_babel import gettext
 from sqlalchemy import exists, select
 
 from navo.accounts.models import Session
+from navo.accounts.restrictions import restrict_sessions
 from navo.accounts.service import create_account
 from navo.accounts.sessions import DeviceDescription, Tokens, create_session, issue_tokens
 from navo.database import db
@@ -34,6 +35,7 @@ def sign_in(msisdn: str, otp: str, device: DeviceDescription) -> Tokens:
     if line is None:
         line = add_line(create_account(get_language()).id, subscriber, is_primary=True)
     session = create_session(line.account_id, device)
+    restrict_sessions(line.account_id, subscriber.sim_changed_at)
     session.account.language = get_language()
     alert_other_devices(session)
     db.session.commit()

@@ -4,6 +4,7 @@ from flask_babel import gettext
 from sqlalchemy import delete, select, update
 
 from navo.accounts.models import Account, Session
+from navo.accounts.restrictions import is_recent_sim_change, restrict_sessions
 from navo.accounts.sessions import revoke_sessions
 from navo.database import db, release_connection
 from navo.errors import ApiError
@@ -20,7 +21,19 @@ def fetch_holder(msisdn: str) -> billing.Subscriber | None:
         outdated_lines = outdated_lines.where(Line.subscriber_id != subscriber.id)
     for line in db.session.scalars(outdated_lines).all():
         detach_line(line)
+    if subscriber and is_recent_sim_change(subscriber.sim_changed_at):
+        record_sim_change(subscriber)
     return subscriber
+
+
+def record_sim_change(subscriber: billing.Subscriber) -> None:
+    """Billing can report a SIM change after the new SIM has already signed in."""
+    account_id = db.session.scalar(
+        select(Line.account_id).where(Line.subscriber_id == subscriber.id, Line.is_primary)
+    )
+    if account_id:
+        restrict_sessions(account_id, subscriber.sim_changed_at)
+        db.session.commit()
 
 
 def require_holder(msisdn: str) -> billing.Subscriber:

@@ -9,6 +9,7 @@ from sqlalchemy import delete, select
 from sqlalchemy.orm import aliased
 
 from navo.accounts.models import Account
+from navo.accounts.restrictions import is_recent_sim_change
 from navo.database import db
 from navo.errors import ApiError, NotFoundError
 from navo.gateways.sms import send_sms
@@ -48,6 +49,9 @@ def raise_if_not_linkable(account_id: uuid.UUID, msisdn: str) -> None:
 def send_link_otp(account_id: uuid.UUID, msisdn: str) -> OtpChallenge:
     subscriber = require_holder(msisdn)
     raise_if_not_linkable(account_id, msisdn)
+    if is_recent_sim_change(subscriber.sim_changed_at):
+        message = gettext("This number's SIM was just changed. You can link it after 24 hours.")
+        raise ApiError(409, "sim_changed", message)
     requester = format_msisdn(get_primary_line(account_id).msisdn)
     holder_language = db.session.scalar(
         select(Account.language).join(Line).where(Line.msisdn == msisdn, Line.is_primary)

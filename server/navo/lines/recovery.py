@@ -7,6 +7,7 @@ from sqlalchemy import select
 from navo.accounts.models import Account
 from navo.database import db
 from navo.errors import ApiError, NotFoundError
+from navo.ledger.models import Wallet
 from navo.ledger.service import get_wallet
 from navo.lines.holders import detach_line, fetch_holder, require_holder
 from navo.lines.models import Line
@@ -24,7 +25,9 @@ def recover_account(previous_subscriber_id: str, msisdn: str) -> uuid.UUID:
     account = db.session.scalar(
         select(Account)
         .filter_by(detached_subscriber_id=previous_subscriber_id)
-        .order_by(Account.created_at)
+        .join(Wallet)
+        # A subscriber can also have closed accounts, which are empty.
+        .order_by((Wallet.balance + Wallet.cashback_balance).desc(), Account.created_at.desc())
     )
     if account is None:
         raise NotFoundError

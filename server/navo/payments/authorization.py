@@ -2,6 +2,7 @@
 
 from flask_babel import gettext
 
+from navo.accounts.authentication import get_current_session
 from navo.errors import ApiError
 from navo.gateways.sms import send_sms
 from navo.lines.service import get_primary_line
@@ -10,7 +11,7 @@ from navo.money import format_money
 from navo.otp.models import OtpChallenge, OtpPurpose
 from navo.otp.service import consume_otp, send_otp
 from navo.payments.models import Quote
-from navo.pin.service import verify_pin
+from navo.pin.service import require_pin_confirmation, verify_pin
 
 
 def send_payment_otp(quote: Quote) -> OtpChallenge:
@@ -33,7 +34,8 @@ def send_payment_otp(quote: Quote) -> OtpChallenge:
 def authorize_quote(quote: Quote, otp: str | None, pin: str | None) -> None:
     # The PIN comes first: a wrong one commits, which would consume a correct code.
     if quote.requires_pin:
-        verify_pin(quote.account_id, pin)
+        verify_pin(get_current_session(), pin)
+    require_pin_confirmation(get_current_session())
     if not quote.requires_otp:
         return
     if otp is None:

@@ -6,6 +6,7 @@ from navo.payments.failures import describe_failure
 from navo.payments.models import (
     Category,
     Direction,
+    Step,
     Transaction,
     TransactionKind,
     TransactionStatus,
@@ -161,3 +162,17 @@ class QuoteCancellationSchema(ApiSchema):
 class RefundSchema(ApiSchema):
     transaction_id = fields.UUID(required=True, attribute="id")
     status = fields.Enum(TransactionStatus, by_value=True, required=True)
+
+
+class UnsettledTransactionSchema(ApiSchema):
+    id = fields.UUID(required=True)
+    status = fields.Enum(TransactionStatus, by_value=True, required=True)
+    step = fields.String(required=True, allow_none=True)
+    kind = fields.Enum(TransactionKind, by_value=True, required=True)
+    total = AmountField(required=True)
+    created_at = fields.DateTime(required=True)
+
+
+class ResolutionRequestSchema(ApiSchema):
+    step = fields.Enum(Step, by_value=True, required=True)
+    was_applied = fields.Boolean(required=True, truthy={True}, falsy={False})

@@ -14,6 +14,7 @@ from navo.errors import ApiError, NotFoundError
 from navo.ledger.service import post_entries
 from navo.market import get_current_time
 from navo.payments.contracts import AlreadyPaidError
+from navo.payments.limits import raise_if_over_daily_limit, raise_if_wallet_unreachable
 from navo.payments.models import OperationTerms, Quote, Step, Transaction, TransactionStatus
 from navo.payments.postings import build_debit_postings
 from navo.payments.quotes import lock_quote, require_open_quote
@@ -66,6 +67,8 @@ def find_previous_transaction(
 
 def start_transaction(quote: Quote, idempotency_key: str) -> Transaction:
     """Add the pending transaction and reserve an internal source's money, without committing."""
+    raise_if_wallet_unreachable(quote)
+    raise_if_over_daily_limit(quote)
     is_source_external = SOURCE_TYPES[quote.source["type"]].gateway is not None
     transaction = Transaction(
         **{name: getattr(quote, name) for name in OperationTerms.__annotations__},

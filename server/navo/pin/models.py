@@ -14,3 +14,6 @@ class WalletPin(Model):
     pin_hash: Mapped[str]
     failure_count: Mapped[int] = mapped_column(default=0)
     locked_until: Mapped[datetime | None]
+    # A pending reset: this hash replaces `pin_hash` at the first use after `reset_at`.
+    reset_pin_hash: Mapped[str | None]
+    reset_at: Mapped[datetime | None]

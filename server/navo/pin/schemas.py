@@ -14,3 +14,12 @@ class PinRequestSchema(ApiSchema):
 class PinChangeSchema(ApiSchema):
     current_pin = SixDigitCodeField(required=True)
     new_pin = SixDigitCodeField(required=True)
+
+
+class PinResetRequestSchema(ApiSchema):
+    otp = SixDigitCodeField(required=True)
+    new_pin = SixDigitCodeField(required=True)
+
+
+class PinResetSchema(ApiSchema):
+    effective_at = fields.DateTime(required=True, allow_none=True)

@@ -7,8 +7,10 @@ from flask_babel import gettext, ngettext
 from sqlalchemy.dialects.postgresql import insert
 from werkzeug.security import check_password_hash, generate_password_hash
 
+from navo.accounts.models import Session
 from navo.database import db
 from navo.errors import ApiError
+from navo.market import get_current_time
 from navo.otp.attempts import raise_if_locked, record_failure
 from navo.pin.models import WalletPin
 from navo.settings import get_settings
@@ -39,11 +41,26 @@ def create_pin(account_id: uuid.UUID, pin: str) -> None:
         raise ApiError(409, "pin_already_set", gettext("You already have a wallet PIN."))
 
 
-def verify_pin(account_id: uuid.UUID, pin: str | None) -> WalletPin:
-    """Accept a correct PIN in the caller's transaction; commit a wrong attempt and raise."""
+def clear_reset(wallet_pin: WalletPin) -> None:
+    wallet_pin.reset_pin_hash = wallet_pin.reset_at = None
+
+
+def lock_pin(account_id: uuid.UUID) -> WalletPin:
+    """Lock the account's PIN, and apply its reset if the delay is over."""
     wallet_pin = db.session.get(WalletPin, account_id, with_for_update=True, populate_existing=True)
     if wallet_pin is None:
         raise ApiError(422, "pin_not_set", gettext("Create a wallet PIN first."))
+    is_reset_due = wallet_pin.reset_at is not None and wallet_pin.reset_at <= get_current_time()
+    if is_reset_due and wallet_pin.reset_pin_hash:
+        wallet_pin.pin_hash = wallet_pin.reset_pin_hash
+        wallet_pin.failure_count, wallet_pin.locked_until = 0, None
+        clear_reset(wallet_pin)
+    return wallet_pin
+
+
+def verify_pin(session: Session, pin: str | None) -> WalletPin:
+    """Accept a correct PIN in the caller's transaction; commit a wrong attempt and raise."""
+    wallet_pin = lock_pin(session.account_id)
     if pin is None:
         raise ApiError(422, "pin_required", gettext("Enter your wallet PIN."))
     raise_if_locked(wallet_pin, "pin_locked")
@@ -54,9 +71,19 @@ def verify_pin(account_id: uuid.UUID, pin: str | None) -> WalletPin:
         )
         raise ApiError(422, "pin_invalid", message, {"attemptsLeft": attempts_left})
     wallet_pin.failure_count = 0
+    session.is_pin_confirmed = True
     return wallet_pin
 
 
-def change_pin(account_id: uuid.UUID, current_pin: str, new_pin: str) -> None:
-    verify_pin(account_id, current_pin).pin_hash = hash_pin(new_pin)
+def require_pin_confirmation(session: Session) -> None:
+    """Refuse a session that has never entered the account's PIN, if there is one."""
+    if not session.is_pin_confirmed and has_pin(session.account_id):
+        message = gettext("Enter your wallet PIN to use this device.")
+        raise ApiError(403, "pin_confirmation_required", message)
+
+
+def change_pin(session: Session, current_pin: str, new_pin: str) -> None:
+    wallet_pin = verify_pin(session, current_pin)
+    wallet_pin.pin_hash = hash_pin(new_pin)
+    clear_reset(wallet_pin)
     db.session.commit()

@@ -2,12 +2,19 @@ import uuid
 from collections.abc import Sequence
 from decimal import Decimal
 
-from navo.accounts.authentication import create_user_blueprint, get_current_account
+from flask import request
+
+from navo.accounts.authentication import (
+    create_user_blueprint,
+    get_current_account,
+    get_current_session,
+)
 from navo.database import JsonObject
 from navo.lines.service import get_line
 from navo.pagination import Cursor, Page, PageQuerySchema
 from navo.payments.models import Quote
 from navo.payments.schemas import QuoteSchema
+from navo.pin.service import require_pin_confirmation
 from navo.schedules import service, top_ups
 from navo.schedules.models import AutoTopUp, Schedule, ScheduleRun
 from navo.schedules.schemas import (
@@ -21,6 +28,13 @@ from navo.schedules.schemas import (
 from navo.schedules.templates import get_template
 
 blueprint = create_user_blueprint("schedules")
+
+
+@blueprint.before_request
+def authorize_change() -> None:
+    """A schedule is authorized when it is saved, so each change needs a PIN-confirmed session."""
+    if request.method not in ("GET", "HEAD", "OPTIONS"):
+        require_pin_confirmation(get_current_session())
 
 
 @blueprint.get("/schedules")

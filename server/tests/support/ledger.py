@@ -5,8 +5,9 @@ from sqlalchemy import func, select
 from dev.simulator.money import MoneyState
 from dev.simulator.state import get_state
 from navo.database import db
-from navo.ledger.models import LedgerAccount, LedgerEntry, Wallet
+from navo.ledger.models import LedgerAccount, LedgerEntry
 from navo.payments.tasks import reconcile_pending_transactions
+from navo.security.ledger_verification import find_mismatches
 
 EXTERNAL_LEDGER_ACCOUNTS = [
     LedgerAccount.BILLING,
@@ -21,17 +22,7 @@ def sum_entries(**filters):
 
 
 def assert_ledger_consistent():
-    unbalanced_ids = db.session.scalars(
-        select(LedgerEntry.transaction_id)
-        .group_by(LedgerEntry.transaction_id)
-        .having(func.sum(LedgerEntry.amount) != 0)
-    ).all()
-    assert unbalanced_ids == []
-    for wallet in db.session.scalars(select(Wallet)).all():
-        assert wallet.balance == sum_entries(wallet_id=wallet.id, ledger_account="wallet")
-        assert wallet.cashback_balance == sum_entries(
-            wallet_id=wallet.id, ledger_account="cashback"
-        )
+    assert find_mismatches() == []
 
 
 def assert_ledger_matches_simulator(app):
