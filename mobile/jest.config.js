@@ -9,6 +9,8 @@ function createProject(platform, testMatch) {
     preset: `jest-expo/${platform}`,
     testMatch,
     resolver: "react-native-worklets/jest/resolver",
+    // test/setup.ts inspects each screen before it unmounts it.
+    setupFiles: ["@testing-library/react-native/dont-cleanup-after-each"],
     setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
     modulePathIgnorePatterns: ["<rootDir>/dist", "<rootDir>/dev"],
     transformIgnorePatterns: [

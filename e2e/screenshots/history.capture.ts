@@ -37,6 +37,7 @@ test("the demo account's money", async ({ page, context }) => {
   await getButton(page, "Search").click();
   await captureScreen(page, "history-search-prompt");
   await getField(page, "Name, account number or amount").fill("electr");
+  await expect(getButton(page, /^Electricity, Utilities/).first()).toBeVisible();
   await captureScreen(page, "history-search");
   await getButton(page, /^Electricity, Utilities/)
     .first()

@@ -1,6 +1,8 @@
 import { AxeBuilder } from "@axe-core/playwright";
 import { expect, type Page } from "@playwright/test";
 
+import { setTextScale } from "./textScale";
+
 const VARIANTS = [
   { suffix: "ru-320", colorScheme: "light", language: "ru", width: 320, height: 640 },
   { suffix: "tg-320", colorScheme: "light", language: "tg", width: 320, height: 640 },
@@ -27,5 +29,10 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     await page.waitForTimeout(ANIMATION_SETTLE_MS);
     await page.screenshot({ path: `screenshots/${name}.${suffix}.png` });
   }
+  await setTextScale(page, 2);
+  await page.waitForTimeout(ANIMATION_SETTLE_MS);
+  await page.screenshot({ path: `screenshots/${name}.large-text.png` });
+  await setTextScale(page, 1);
+  await page.waitForTimeout(ANIMATION_SETTLE_MS);
   expect.soft(await listSeriousViolations(page), `axe on ${name}`).toEqual([]);
 }

@@ -50,7 +50,6 @@ export function Button(props: ButtonProps): ReactElement {
         styles.button,
         { minHeight: isCompact || !background ? SIZES.touchTarget : SIZES.button },
         background && { backgroundColor: colors[isDisabled ? "fill" : background] },
-        isDisabled && styles.disabled,
         props.style,
       ]}
     >
@@ -83,7 +82,6 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
     borderRadius: RADII.card,
   },
-  disabled: { opacity: 0.7 },
   label: { flexShrink: 1 },
   largeLabel: { fontSize: 16 },
 });

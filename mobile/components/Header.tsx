@@ -75,8 +75,9 @@ export function NavyGradient({ style, children }: GradientProps): ReactElement {
   return (
     <LinearGradient
       colors={[colors.headerGradientStart, colors.header]}
-      start={{ x: 0.85, y: -0.1 }}
-      end={{ x: 0.45, y: 0.62 }}
+      locations={[0, 0.68]}
+      start={{ x: 0.7, y: 0 }}
+      end={{ x: 0.4, y: 1 }}
       style={[{ paddingTop: useSafeAreaInsets().top + 8 }, style]}
     >
       {children}

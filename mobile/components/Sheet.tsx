@@ -18,7 +18,7 @@ import { useTranslation } from "react-i18next";
 import { BackHandler, Keyboard, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { CARD_GAP, RADII } from "@/constants/theme";
+import { CARD_GAP, COLOR_SCHEMES, RADII } from "@/constants/theme";
 import { useColors } from "@/hooks/useColors";
 
 import { Row } from "./Stack";
@@ -87,7 +87,8 @@ export function Sheet(props: PropsWithChildren<SheetProps>): ReactElement {
         {...backdropProps}
         appearsOnIndex={0}
         disappearsOnIndex={-1}
-        opacity={0.6}
+        opacity={0.62}
+        style={[backdropProps.style, styles.backdrop]}
         pressBehavior={isLocked ? "none" : "close"}
         accessibilityLabel={t("common.close")}
         accessibilityHint=""
@@ -134,6 +135,7 @@ export function Sheet(props: PropsWithChildren<SheetProps>): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  backdrop: { backgroundColor: COLOR_SCHEMES.light.scrim },
   background: { borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet },
   handle: { alignSelf: "center", width: 40, height: 4, marginVertical: 10, borderRadius: 2 },
   content: { paddingHorizontal: 20, paddingTop: 8, gap: CARD_GAP },

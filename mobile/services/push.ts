@@ -1,6 +1,7 @@
 import * as Notifications from "expo-notifications";
 
 import { i18n } from "@/utils/i18n";
+import { needsBanner } from "@/utils/pushBanners";
 
 /** "denied" means that only the system's Settings can grant it. */
 export type PushPermission = "granted" | "undetermined" | "denied";
@@ -53,13 +54,16 @@ export const devicePushService: PushService = {
 
   onMessage(listener) {
     Notifications.setNotificationHandler({
-      handleNotification: async () => ({
-        shouldShowBanner: true,
-        shouldShowList: true,
+      handleNotification: async ({ request }) => {
+        const isShown = needsBanner(request.content.data ?? {});
         // Android shows no banner for a silent notification.
-        shouldPlaySound: true,
-        shouldSetBadge: false,
-      }),
+        return {
+          shouldShowBanner: isShown,
+          shouldShowList: isShown,
+          shouldPlaySound: isShown,
+          shouldSetBadge: false,
+        };
+      },
     });
     function reportTap({ notification }: Notifications.NotificationResponse): void {
       Notifications.clearLastNotificationResponse();

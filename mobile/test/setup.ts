@@ -6,6 +6,7 @@ import { cleanup, configure } from "@testing-library/react-native";
 import { connectivityStore } from "@/api/connectivity";
 import { closeSession } from "@/context/session";
 
+import { listUnlabelledControls } from "./accessibility";
 import { fakeServer } from "./fakeServer";
 
 jest.mock("@react-native-async-storage/async-storage", () =>
@@ -44,10 +45,12 @@ console.error = (...parts: unknown[]) => {
 beforeAll(() => fakeServer.start());
 afterAll(() => fakeServer.stop());
 afterEach(async () => {
+  const unlabelledControls = listUnlabelledControls();
   cleanup();
   await closeSession();
   await AsyncStorage.clear();
   connectivityStore.setState(connectivityStore.getInitialState());
   fakeServer.reset();
   jest.useRealTimers();
+  expect(unlabelledControls).toEqual([]);
 });

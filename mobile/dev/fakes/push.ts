@@ -1,4 +1,5 @@
 import type { PushPermission, PushService } from "@/services/push";
+import { needsBanner } from "@/utils/pushBanners";
 
 import { simulatorUrl } from "../settings";
 
@@ -67,7 +68,8 @@ export const fakePushService: PushService = {
       for (const push of pushes.filter(({ sentAt }) => sentAt > lastSentAt).reverse()) {
         lastSentAt = push.sentAt;
         listener({ data: push.data, isOpened: false });
-        showBanner(push, () => listener({ data: push.data, isOpened: true }));
+        if (needsBanner(push.data))
+          showBanner(push, () => listener({ data: push.data, isOpened: true }));
       }
     }, POLL_INTERVAL_MS);
     return () => clearInterval(timer);

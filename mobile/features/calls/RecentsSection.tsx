@@ -80,7 +80,6 @@ export function RecentsSection(props: RecentsSectionProps): ReactElement {
   );
   return (
     <PagedList
-      // The list memoizes its day titles.
       query={recents}
       getGroupTitle={getDayTitle}
       renderItem={(group) => (
