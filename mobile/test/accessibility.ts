@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { isHiddenFromAccessibility, screen } from "@testing-library/react-native";
 
 function isUnlabelledControl({ type, props, children }: typeof screen.root): boolean {
   const label = props["aria-label"] ?? props.accessibilityLabel;
@@ -14,5 +14,7 @@ export function listUnlabelledControls(): string[] {
   // `screen` has this flag until a test renders something.
   if ("isDetached" in screen) return [];
   const controls: (typeof screen.root)[] = screen.UNSAFE_root.findAll(isUnlabelledControl);
-  return controls.map(({ type, props }) => `${type} with props ${Object.keys(props).join(", ")}`);
+  return controls
+    .filter((control) => !isHiddenFromAccessibility(control))
+    .map(({ type, props }) => `${type} with props ${Object.keys(props).join(", ")}`);
 }

@@ -1,6 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import {
+  createHistoryPage,
   createHome,
   createQuote,
   createTransaction,
@@ -50,7 +51,7 @@ beforeEach(() => {
 it("acceptance 4, utility payment: 40 with a fee of 1 leaves 59 of 100", async () => {
   fakeServer.respond("POST /payments", () => {
     fakeServer.respond("GET /home", createHome({ balance: "59.00" }));
-    fakeServer.respond("GET /history", { items: [createTransaction()], nextCursor: null });
+    fakeServer.respond("GET /history", createHistoryPage([createTransaction()]));
     return createTransaction();
   });
 
