@@ -1,16 +1,11 @@
-import Calendar from "lucide-react-native/icons/calendar";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/Button";
 import { Chip, ChipRow } from "@/components/Chip";
+import { DateField } from "@/components/DateField";
 import { Sheet, type SheetControls } from "@/components/Sheet";
-import { Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
-import { COLOR_SCHEMES } from "@/constants/theme";
-import { useServices } from "@/context/environment";
-import { useColors } from "@/hooks/useColors";
 import { toOperatorTime } from "@/utils/dates";
 
 import { clampTime, formatRangeEnd, getUsageWindow, HOUR_MS, type UsageRange } from "./usageRange";
@@ -23,29 +18,15 @@ interface TimeRowProps {
 }
 
 function TimeRow({ label, time, limits, onChange }: TimeRowProps): ReactElement {
-  const { DateTimeField } = useServices().datePicker;
-  const theme = useColors() === COLOR_SCHEMES.dark ? "dark" : "light";
   return (
-    <Row role="group" aria-label={label} gap={12} justify="space-between" style={styles.row}>
-      <Text weight="semibold">{label}</Text>
-      <DateTimeField
-        label={label}
-        theme={theme}
-        value={new Date(time)}
-        minimumDate={new Date(limits.from)}
-        maximumDate={new Date(limits.to)}
-        onChange={(value) => onChange(clampTime(value.getTime(), limits))}
-        renderTrigger={(openPicker) => (
-          <Button
-            isCompact
-            variant="secondary"
-            icon={Calendar}
-            label={formatRangeEnd(time)}
-            onPress={openPicker}
-          />
-        )}
-      />
-    </Row>
+    <DateField
+      label={label}
+      text={formatRangeEnd(time)}
+      value={new Date(time)}
+      minimumDate={new Date(limits.from)}
+      maximumDate={new Date(limits.to)}
+      onChange={(value) => onChange(clampTime(value.getTime(), limits))}
+    />
   );
 }
 
@@ -108,5 +89,3 @@ export function RangeSheet(props: SheetControls & RangeFormProps): ReactElement 
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ row: { flexWrap: "wrap" } });
