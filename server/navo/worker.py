@@ -11,7 +11,8 @@ from navo.settings import load_settings
 __all__ = ["celery"]
 
 settings = load_settings()
-app = create_app(settings)
+# Celery would take a variable named `app` for its own application.
+flask_app = create_app(settings)
 
 
 @worker_init.connect
@@ -21,7 +22,7 @@ def prepare_worker(**_arguments: object) -> None:
 
 @beat_init.connect
 def prepare_scheduler(**_arguments: object) -> None:
-    register_state_collector(app)
+    register_state_collector(flask_app)
     start_metrics_server(settings)
     # A periodic task first runs after one interval, and a new installation has no providers.
     sync_providers.delay()
