@@ -16,6 +16,7 @@ from navo.chat.models import ChatPhoto, ChatThread
 from navo.database import db
 from navo.errors import ApiError, NotFoundError
 from navo.market import get_current_time
+from navo.threads import run_in_thread
 
 MAX_UPLOAD_BYTES = 5 * 1024 * 1024
 MAX_PIXELS = 25_000_000
@@ -29,8 +30,7 @@ class PhotoTooLargeError(ApiError):
         super().__init__(413, "photo_too_large", gettext("That photo is too large to send."))
 
 
-def decode_photo(file: FileStorage) -> Image.Image:
-    content = file.read(MAX_UPLOAD_BYTES + 1)
+def decode_photo(content: bytes) -> Image.Image:
     if len(content) > MAX_UPLOAD_BYTES:
         raise PhotoTooLargeError
     try:
@@ -51,9 +51,10 @@ def decode_photo(file: FileStorage) -> Image.Image:
 
 
 def store_photo(thread: ChatThread, file: FileStorage) -> ChatPhoto:
-    image = decode_photo(file)
+    content = file.read(MAX_UPLOAD_BYTES + 1)
+    image = run_in_thread(lambda: decode_photo(content))
     jpeg = io.BytesIO()
-    image.save(jpeg, "JPEG", quality=82)
+    run_in_thread(lambda: image.save(jpeg, "JPEG", quality=82))
     name_stem = secure_filename(PurePath(file.filename or "").stem)[:60] or "photo"
     photo = ChatPhoto(
         thread_id=thread.id,

@@ -2,6 +2,7 @@
 
 import hmac
 import uuid
+from functools import partial
 
 from flask_babel import gettext, ngettext
 from sqlalchemy.dialects.postgresql import insert
@@ -14,6 +15,7 @@ from navo.market import get_current_time
 from navo.otp.attempts import raise_if_locked, record_failure
 from navo.pin.models import WalletPin
 from navo.settings import get_settings
+from navo.threads import run_in_thread
 
 
 def apply_pepper(pin: str) -> str:
@@ -22,7 +24,7 @@ def apply_pepper(pin: str) -> str:
 
 
 def hash_pin(pin: str) -> str:
-    return generate_password_hash(apply_pepper(pin), method="scrypt")
+    return run_in_thread(partial(generate_password_hash, apply_pepper(pin), method="scrypt"))
 
 
 def has_pin(account_id: uuid.UUID) -> bool:
@@ -64,7 +66,7 @@ def verify_pin(session: Session, pin: str | None) -> WalletPin:
     if pin is None:
         raise ApiError(422, "pin_required", gettext("Enter your wallet PIN."))
     raise_if_locked(wallet_pin, "pin_locked")
-    if not check_password_hash(wallet_pin.pin_hash, apply_pepper(pin)):
+    if not run_in_thread(partial(check_password_hash, wallet_pin.pin_hash, apply_pepper(pin))):
         attempts_left = record_failure(wallet_pin, "pin_locked")
         message = ngettext(
             "Wrong PIN. %(num)d attempt left.", "Wrong PIN. %(num)d attempts left.", attempts_left
