@@ -2,6 +2,7 @@
 
 from marshmallow import Schema
 
+from navo import purging
 from navo.accounts import sockets as account_sockets
 from navo.auth import routes as auth_routes
 from navo.calls import routes as call_routes
@@ -91,6 +92,7 @@ HANDLER_MODULES = [
     payment_tasks,
     point_tasks,
     provider_tasks,
+    purging,
     schedule_tasks,
 ]
 
