@@ -19,6 +19,11 @@ class AppContextTask(Task):  # type: ignore[type-arg]  # Task is generic only in
             return self.run(*args, **kwargs)
 
 
+DEFAULT_QUEUE = "celery"
+# Workers take from the queues in turn, so a backlog of bulk tasks delays no other task.
+BULK_QUEUE = "bulk"
+QUEUES = [DEFAULT_QUEUE, BULK_QUEUE]
+
 celery = Celery("navo", task_cls=AppContextTask)
 
 
@@ -31,10 +36,13 @@ def schedule_task(task: "Task[[], None]", interval: timedelta) -> None:
     }
 
 
+def count_queued_tasks(queue: str) -> int:
+    return int(current_app.extensions["redis"].llen(f"{get_settings().redis_namespace}:{queue}"))
+
+
 @define_state_gauge("navo_queue_depth", "Tasks that wait for a worker.")
 def get_queue_depth() -> float:
-    key = f"{get_settings().redis_namespace}:{celery.conf.task_default_queue}"
-    return float(current_app.extensions["redis"].llen(key))
+    return sum(count_queued_tasks(queue) for queue in QUEUES)
 
 
 def configure_celery(app: Flask, settings: Settings) -> None:
@@ -48,6 +56,7 @@ def configure_celery(app: Flask, settings: Settings) -> None:
             "socket_timeout": 3,
         },
         broker_connection_max_retries=None,
+        task_queues={queue: {"routing_key": queue} for queue in QUEUES},
         task_ignore_result=True,
         task_publish_retry=False,
         worker_enable_remote_control=False,

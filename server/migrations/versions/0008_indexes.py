@@ -1,8 +1,27 @@
-"""Add indexes for large accounts and purging"""
+"""Add indexes for the filters and totals of large accounts"""
+
+import sqlalchemy as sa
+from alembic import op
 
 revision = "0008"
 down_revision = "0007"
 
 
 def upgrade() -> None:
-    pass
+    op.create_index(
+        op.f("ix_call_logs_account_id_type_created_at_id"),
+        "call_logs",
+        ["account_id", "type", "created_at", "id"],
+    )
+    op.create_index(
+        op.f("ix_transactions_account_id_category_created_at_id"),
+        "transactions",
+        ["account_id", "category", "created_at", "id"],
+    )
+    op.create_index(
+        "ix_transactions_spending",
+        "transactions",
+        ["account_id", "created_at"],
+        postgresql_include=["category", "amount", "fee"],
+        postgresql_where=sa.text("status = 'success' AND is_spending"),
+    )

@@ -6,6 +6,7 @@ from flask import g, request
 from flask_jwt_extended import decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
+from sqlalchemy import bindparam, select
 
 from navo.accounts.models import Account, Session
 from navo.accounts.restrictions import ALLOWED_ENDPOINTS, raise_if_restricted
@@ -13,13 +14,15 @@ from navo.database import db
 from navo.errors import UnauthorizedError
 from navo.openapi import Blueprint
 
+SELECT_SESSION = select(Session).filter_by(id=bindparam("session_id"))
+
 
 def load_session(access_token: str) -> Session:
     try:
         claims = decode_token(access_token)
     except (PyJWTError, JWTExtendedException):
         raise UnauthorizedError from None
-    session = db.session.get(Session, uuid.UUID(claims["sub"]))
+    session = db.session.scalar(SELECT_SESSION, {"session_id": uuid.UUID(claims["sub"])})
     if session is None:
         raise UnauthorizedError
     return session

@@ -3,7 +3,7 @@
 import uuid
 
 from flask_babel import gettext
-from sqlalchemy import exists, func, select, update
+from sqlalchemy import exists, select, update
 
 from navo.calls.models import Call, CallDirection, CallLog, CallType, EndReason
 from navo.database import db
@@ -60,11 +60,6 @@ def has_called_number(account_id: uuid.UUID, msisdn: str) -> bool:
         CallLog.direction == CallDirection.OUT,
     )
     return db.session.execute(select(has_log)).scalar_one()
-
-
-def count_unseen_missed_calls(account_id: uuid.UUID) -> int:
-    statement = select(func.count()).where(CallLog.account_id == account_id, CallLog.is_unseen)
-    return db.session.execute(statement).scalar_one()
 
 
 def mark_logs_seen(account_id: uuid.UUID) -> None:

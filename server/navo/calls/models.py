@@ -73,6 +73,7 @@ class CallLog(Model):
     __tablename__ = "call_logs"
     __table_args__ = (
         Index(None, "account_id", "created_at", "id"),
+        Index(None, "account_id", "type", "created_at", "id"),
         Index("ix_call_logs_unseen", "account_id", postgresql_where=text("is_unseen")),
     )
 

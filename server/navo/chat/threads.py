@@ -56,11 +56,6 @@ def list_messages(thread: ChatThread, before: int | None) -> list[ChatMessage]:
     return list(reversed(messages.all()))
 
 
-def count_unread_messages(line: Line) -> int:
-    thread = find_thread(line)
-    return thread.unread_count if thread else 0
-
-
 def mark_thread_read(thread: ChatThread, sequence: int) -> None:
     db.session.refresh(thread, with_for_update=True)
     later_reply_count = db.session.scalars(

@@ -1,18 +1,8 @@
-from navo.accounts.authentication import (
-    create_user_blueprint,
-    get_current_account,
-    get_current_session,
-)
-from navo.calls.logs import count_unseen_missed_calls
-from navo.chat.threads import count_unread_messages
+from navo.accounts.authentication import create_user_blueprint, get_current_session
 from navo.database import JsonObject
 from navo.home.schemas import HomeQuerySchema, HomeSchema
-from navo.ledger.service import get_wallet
-from navo.lines.service import get_line, get_primary_line
+from navo.home.summary import load_summary
 from navo.lines.snapshots import load_line_state
-from navo.notifications.service import count_unread_notifications
-from navo.points.service import get_points_balance, sum_points_earned_this_month
-from navo.schedules.service import list_upcoming_schedules
 
 blueprint = create_user_blueprint("home")
 
@@ -22,19 +12,18 @@ blueprint = create_user_blueprint("home")
 @blueprint.response(200, HomeSchema)
 def get_home(msisdn: str | None = None) -> JsonObject:
     """Return everything that Home shows."""
-    account = get_current_account()
-    line = get_line(account.id, msisdn) if msisdn else get_primary_line(account.id)
-    state = load_line_state(line)
+    summary = load_summary(get_current_session(), msisdn)
+    state = load_line_state(summary.line)
     return {
         "line": state,
         "packages": state.subscriber.packages,
-        "wallet": get_wallet(account.id),
+        "wallet": summary.wallet,
         "points": {
-            "balance": get_points_balance(line.subscriber_id),
-            "earned_this_month": sum_points_earned_this_month(line.subscriber_id),
+            "balance": summary.points_balance,
+            "earned_this_month": summary.points_earned_this_month,
         },
-        "unread_notification_count": count_unread_notifications(get_current_session()),
-        "upcoming_schedules": list_upcoming_schedules(account.id),
-        "unread_message_count": count_unread_messages(line),
-        "missed_call_count": count_unseen_missed_calls(account.id),
+        "unread_notification_count": summary.unread_notification_count,
+        "upcoming_schedules": summary.upcoming_schedules,
+        "unread_message_count": summary.unread_message_count,
+        "missed_call_count": summary.missed_call_count,
     }

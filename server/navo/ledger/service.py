@@ -1,11 +1,11 @@
 """The only code that changes a balance."""
 
 import uuid
-from dataclasses import asdict, dataclass
+from dataclasses import dataclass
 from decimal import Decimal
 
 from flask_babel import gettext
-from sqlalchemy import insert, update
+from sqlalchemy import bindparam, insert, update
 
 from navo.database import db
 from navo.errors import ApiError
@@ -15,6 +15,18 @@ BALANCE_COLUMNS = {
     LedgerAccount.WALLET: Wallet.balance,
     LedgerAccount.CASHBACK: Wallet.cashback_balance,
 }
+
+# Building a statement takes longer than running it, so those of every payment are built once.
+CHANGE_BALANCE = {
+    ledger_account: update(Wallet)
+    .where(Wallet.id == bindparam("wallet_id"), balance + bindparam("amount") >= 0)
+    .values({balance: balance + bindparam("amount")})
+    .returning(Wallet.id)
+    .execution_options(dml_strategy="core_only")
+    for ledger_account, balance in BALANCE_COLUMNS.items()
+}
+# With RETURNING, SQLAlchemy sends all rows in one statement.
+INSERT_ENTRIES = insert(LedgerEntry).returning(LedgerEntry.id).execution_options(dml_strategy="raw")
 
 
 class InsufficientFundsError(ApiError):
@@ -53,19 +65,12 @@ def post_entries(transaction_id: uuid.UUID, postings: list[Posting]) -> None:
     for posting in sorted(user_postings, key=lambda posting: str(posting.wallet_id)):
         change_balance(posting)
     db.session.execute(
-        insert(LedgerEntry).execution_options(render_nulls=True),
-        [{"transaction_id": transaction_id, **asdict(posting)} for posting in postings],
+        INSERT_ENTRIES,
+        [{"transaction_id": transaction_id, **vars(posting)} for posting in postings],
     )
 
 
 def change_balance(posting: Posting) -> None:
-    balance = BALANCE_COLUMNS[posting.ledger_account]
-    changed_wallet_id = db.session.scalar(
-        update(Wallet)
-        .where(Wallet.id == posting.wallet_id, balance + posting.amount >= 0)
-        .values({balance: balance + posting.amount})
-        .returning(Wallet.id)
-        .execution_options(synchronize_session=False)
-    )
-    if changed_wallet_id is None:
+    parameters = {"wallet_id": posting.wallet_id, "amount": posting.amount}
+    if db.session.scalar(CHANGE_BALANCE[posting.ledger_account], parameters) is None:
         raise InsufficientFundsError

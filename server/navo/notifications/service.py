@@ -1,7 +1,7 @@
 import uuid
 from collections.abc import Callable
 
-from sqlalchemy import ColumnElement, func, select, update
+from sqlalchemy import ColumnElement, select, update
 
 from navo.accounts.models import Session
 from navo.database import db
@@ -33,18 +33,14 @@ def add_notification(
     )
 
 
-def build_inbox_condition(session: Session) -> ColumnElement[bool]:
+def build_inbox_condition(session: Session | type[Session]) -> ColumnElement[bool]:
+    """`session` is one session, or the model in a statement that joins it."""
     is_not_excluded = Notification.excluded_session_id.is_distinct_from(session.id)
     return (Notification.account_id == session.account_id) & is_not_excluded
 
 
 def list_notifications(session: Session, cursor: Cursor | None) -> Page[Notification]:
     return fetch_page(select(Notification).where(build_inbox_condition(session)), cursor)
-
-
-def count_unread_notifications(session: Session) -> int:
-    statement = select(func.count(Notification.id)).where(build_inbox_condition(session))
-    return db.session.scalars(statement.filter_by(read_at=None)).one()
 
 
 def mark_notifications_read(session: Session, notification_id: uuid.UUID | None) -> None:

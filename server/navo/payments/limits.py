@@ -5,7 +5,7 @@ from datetime import datetime, time
 from decimal import Decimal
 
 from flask_babel import gettext
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from navo.database import db
 from navo.errors import ApiError
@@ -14,8 +14,19 @@ from navo.ledger.service import InsufficientFundsError
 from navo.lines.models import Line
 from navo.market import TIME_ZONE, get_operator_date
 from navo.money import ZERO, format_money
-from navo.payments.models import Direction, Quote, Transaction, TransactionStatus
+from navo.payments.models import Direction, Quote, Transaction
+from navo.payments.quotes import IS_LIVE
 from navo.settings import get_settings
+
+LOCK_WALLET = (
+    select(Wallet.id).filter_by(id=bindparam("account_id")).with_for_update(key_share=True)
+)
+SUM_OUTGOING = select(func.coalesce(func.sum(Transaction.amount + Transaction.fee), ZERO)).where(
+    Transaction.account_id == bindparam("account_id"),
+    Transaction.created_at >= bindparam("day_start"),
+    Transaction.direction == Direction.OUT,
+    IS_LIVE,
+)
 
 
 class DailyLimitError(InsufficientFundsError):
@@ -31,23 +42,16 @@ class DailyLimitError(InsufficientFundsError):
 
 
 def sum_outgoing_today(account_id: uuid.UUID) -> Decimal:
-    return db.session.scalars(
-        select(func.coalesce(func.sum(Transaction.amount + Transaction.fee), ZERO)).where(
-            Transaction.account_id == account_id,
-            Transaction.created_at >= datetime.combine(get_operator_date(), time.min, TIME_ZONE),
-            Transaction.direction == Direction.OUT,
-            Transaction.status.in_([TransactionStatus.PENDING, TransactionStatus.SUCCESS]),
-        )
-    ).one()
+    day_start = datetime.combine(get_operator_date(), time.min, TIME_ZONE)
+    parameters = {"account_id": account_id, "day_start": day_start}
+    return db.session.scalars(SUM_OUTGOING, parameters).one()
 
 
 def raise_if_over_daily_limit(quote: Quote) -> None:
     if quote.direction != Direction.OUT:
         return
     # The lock lasts until the new transaction is committed, so concurrent requests count it.
-    db.session.execute(
-        select(Wallet.id).filter_by(id=quote.account_id).with_for_update(key_share=True)
-    )
+    db.session.execute(LOCK_WALLET, {"account_id": quote.account_id})
     remaining_amount = get_settings().daily_outgoing_limit - sum_outgoing_today(quote.account_id)
     if quote.total > remaining_amount:
         raise DailyLimitError(max(remaining_amount, ZERO))

@@ -101,6 +101,14 @@ class Transaction(OperationTerms, Model):
     __table_args__ = (
         UniqueConstraint("account_id", "idempotency_key"),
         Index(None, "account_id", "created_at", "id"),
+        Index(None, "account_id", "category", "created_at", "id"),
+        Index(
+            "ix_transactions_spending",
+            "account_id",
+            "created_at",
+            postgresql_include=["category", "amount", "fee"],
+            postgresql_where=text("status = 'success' AND is_spending"),
+        ),
         Index(
             "ix_transactions_unsettled",
             "next_attempt_at",

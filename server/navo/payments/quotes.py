@@ -6,7 +6,7 @@ from datetime import datetime, timedelta
 from decimal import Decimal
 
 from flask_babel import gettext
-from sqlalchemy import func, select, text
+from sqlalchemy import bindparam, func, select, text
 
 from navo.database import db
 from navo.errors import ApiError, NotFoundError
@@ -18,10 +18,26 @@ from navo.payments.models import Quote, Transaction, TransactionStatus
 from navo.payments.sources import SOURCE_TYPES
 
 DUPLICATE_WARNING_PERIOD = timedelta(minutes=10)
+# A literal, so that a prepared statement can use the partial index of `exclusion_key`.
+IS_LIVE = text("status IN ('pending', 'success')")
+
+LOCK_QUOTE = (
+    select(Quote)
+    .filter_by(id=bindparam("quote_id"), account_id=bindparam("account_id"))
+    .with_for_update()
+    .execution_options(populate_existing=True)
+)
 
 
 def create_quote(request: QuoteRequest) -> Quote:
     """Price `request` and commit the quote, also when the source cannot cover it."""
+    quote = build_quote(request)
+    store_quote(quote)
+    return quote
+
+
+def build_quote(request: QuoteRequest) -> Quote:
+    """Price `request` without storing the quote."""
     source_type = SOURCE_TYPES[request.source["type"]]
     if request.destination["type"] not in source_type.destination_types:
         message = gettext("This balance can't be used for that payment.")
@@ -34,6 +50,7 @@ def create_quote(request: QuoteRequest) -> Quote:
         raise AlreadyPaidError
 
     quote = Quote(
+        id=uuid.uuid4(),
         account_id=request.account_id,
         source=source_terms.source,
         destination=terms.destination,
@@ -56,10 +73,13 @@ def create_quote(request: QuoteRequest) -> Quote:
     quote.shortfall = (
         ZERO if available_amount is None else max(quote.total - available_amount, ZERO)
     )
+    return quote
+
+
+def store_quote(quote: Quote) -> None:
     quote.duplicate_paid_at = find_duplicate_time(quote)
     db.session.add(quote)
     db.session.commit()
-    return quote
 
 
 def raise_if_outside_limits(amount: Decimal, terms: DestinationTerms) -> None:
@@ -76,8 +96,7 @@ def find_exclusion_statuses(exclusion_keys: Iterable[str]) -> dict[str, Transact
     rows = db.session.execute(
         select(Transaction.exclusion_key, Transaction.status).where(
             Transaction.exclusion_key.in_(exclusion_keys),
-            # A literal, so that a prepared statement can use the partial index.
-            text("status IN ('pending', 'success')"),
+            IS_LIVE,
         )
     )
     return {row.exclusion_key: row.status for row in rows}
@@ -99,12 +118,7 @@ def find_duplicate_time(quote: Quote) -> datetime | None:
 
 
 def lock_quote(account_id: uuid.UUID, quote_id: uuid.UUID) -> Quote | None:
-    return db.session.scalar(
-        select(Quote)
-        .filter_by(id=quote_id, account_id=account_id)
-        .with_for_update()
-        .execution_options(populate_existing=True)
-    )
+    return db.session.scalar(LOCK_QUOTE, {"quote_id": quote_id, "account_id": account_id})
 
 
 def find_quote_transaction(account_id: uuid.UUID, quote_id: uuid.UUID) -> Transaction | None:

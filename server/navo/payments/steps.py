@@ -14,11 +14,13 @@ only the first `UPDATE … WHERE step = :expected` posts ledger entries.
 import time
 from dataclasses import dataclass
 
-from sqlalchemy import update
+from sqlalchemy import bindparam, select, update
+from sqlalchemy.orm.attributes import set_committed_value
 
 from navo.database import db, release_connection
 from navo.gateways.client import GatewayRefusedError, GatewayUnavailableError
-from navo.ledger.service import Posting, get_wallet, post_entries
+from navo.ledger.models import Wallet
+from navo.ledger.service import Posting, post_entries
 from navo.payments import postings
 from navo.payments.contracts import GatewayCall
 from navo.payments.destinations import DESTINATION_TYPES
@@ -27,6 +29,28 @@ from navo.payments.models import Step, Transaction, TransactionStatus
 from navo.payments.sources import SOURCE_TYPES
 
 MAX_WAIT_SECONDS = 5
+
+UPDATE_TRANSACTION = update(Transaction).where(Transaction.id == bindparam("transaction_id"))
+ADVANCE_STEP = (
+    UPDATE_TRANSACTION.where(Transaction.step == bindparam("expected_step"))
+    .values(
+        status=bindparam("new_status"),
+        step=bindparam("new_step"),
+        failure_code=bindparam("new_failure_code"),
+        next_attempt_at=bindparam("new_next_attempt_at"),
+    )
+    .returning(Transaction)
+    .execution_options(dml_strategy="orm", populate_existing=True, synchronize_session=False)
+)
+RECORD_WALLET_BALANCE = (
+    UPDATE_TRANSACTION.values(
+        wallet_balance_after=select(Wallet.balance)
+        .where(Wallet.id == Transaction.account_id)
+        .scalar_subquery()
+    )
+    .returning(Transaction.wallet_balance_after)
+    .execution_options(dml_strategy="core_only")
+)
 
 
 @dataclass(frozen=True)
@@ -95,16 +119,15 @@ def complete_step(
     """Commit the outcome of the current step. Return False if another process did it first."""
     transition = select_transition(transaction, refusal_reason)
     changed_transaction = db.session.scalar(
-        update(Transaction)
-        .where(Transaction.id == transaction.id, Transaction.step == transaction.step)
-        .values(
-            status=transition.status,
-            step=transition.next_step,
-            failure_code=transition.failure_code,
-            next_attempt_at=transaction.next_attempt_at if transition.next_step else None,
-        )
-        .returning(Transaction)
-        .execution_options(populate_existing=True, synchronize_session=False)
+        ADVANCE_STEP,
+        {
+            "transaction_id": transaction.id,
+            "expected_step": transaction.step,
+            "new_status": transition.status,
+            "new_step": transition.next_step,
+            "new_failure_code": transition.failure_code,
+            "new_next_attempt_at": transaction.next_attempt_at if transition.next_step else None,
+        },
     )
     if changed_transaction is None:
         db.session.refresh(transaction)
@@ -123,7 +146,8 @@ def complete_step(
 
 def record_settlement(transaction: Transaction, *, should_notify: bool) -> list[Transaction]:
     """Return `transaction`, and the receiving account's transaction if there is one."""
-    transaction.wallet_balance_after = get_wallet(transaction.account_id).balance
+    balance = db.session.scalar(RECORD_WALLET_BALANCE, {"transaction_id": transaction.id})
+    set_committed_value(transaction, "wallet_balance_after", balance)
     if should_notify:
         add_result_notification(transaction)
     record_success = DESTINATION_TYPES[transaction.destination["type"]].record_success

@@ -6,7 +6,7 @@ from datetime import timedelta
 
 from flask_babel import gettext
 from psycopg.errors import UniqueViolation
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.exc import IntegrityError
 
 from navo.database import db
@@ -23,6 +23,12 @@ from navo.payments.steps import run_steps
 
 # Longer than the submitting request runs, so that reconciliation rarely overlaps with it.
 FIRST_RECONCILIATION_DELAY = timedelta(seconds=10)
+
+SELECT_PREVIOUS_TRANSACTIONS = select(Transaction).where(
+    Transaction.account_id == bindparam("account_id"),
+    (Transaction.quote_id == bindparam("quote_id"))
+    | (Transaction.idempotency_key == bindparam("idempotency_key")),
+)
 
 
 class IdempotencyKeyReusedError(ApiError):
@@ -54,12 +60,12 @@ def submit_quote(
 def find_previous_transaction(
     account_id: uuid.UUID, quote_id: uuid.UUID, idempotency_key: str
 ) -> Transaction | None:
-    transactions = db.session.scalars(
-        select(Transaction).where(
-            Transaction.account_id == account_id,
-            (Transaction.quote_id == quote_id) | (Transaction.idempotency_key == idempotency_key),
-        )
-    ).all()
+    parameters = {
+        "account_id": account_id,
+        "quote_id": quote_id,
+        "idempotency_key": idempotency_key,
+    }
+    transactions = db.session.scalars(SELECT_PREVIOUS_TRANSACTIONS, parameters).all()
     if any(transaction.quote_id != quote_id for transaction in transactions):
         raise IdempotencyKeyReusedError
     return transactions[0] if transactions else None

@@ -1,17 +1,15 @@
 """Points balances and their history."""
 
-from datetime import datetime, time
 from urllib.parse import urlencode
 
 from flask_babel import gettext
-from sqlalchemy import func, select, update
+from sqlalchemy import select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from navo.database import LocalizedText, db
 from navo.errors import ApiError
 from navo.lines.models import Line
 from navo.localization import localize
-from navo.market import TIME_ZONE, get_operator_date
 from navo.notifications.service import add_notification
 from navo.pagination import Cursor, Page, fetch_page
 from navo.points.models import EntryKind, PointsBalance, PointsEntry
@@ -19,16 +17,6 @@ from navo.points.models import EntryKind, PointsBalance, PointsEntry
 
 def get_points_balance(subscriber_id: str) -> int:
     statement = select(PointsBalance.balance).filter_by(subscriber_id=subscriber_id)
-    return db.session.scalar(statement) or 0
-
-
-def sum_points_earned_this_month(subscriber_id: str) -> int:
-    month_start = datetime.combine(get_operator_date().replace(day=1), time.min, TIME_ZONE)
-    statement = (
-        select(func.sum(PointsEntry.delta))
-        .filter_by(subscriber_id=subscriber_id, kind=EntryKind.EARNED)
-        .where(PointsEntry.created_at >= month_start)
-    )
     return db.session.scalar(statement) or 0
 
 

@@ -16,6 +16,12 @@ from navo.schedules.models import RunProblem, Schedule, ScheduleRun, ScheduleSta
 
 SHORT_FUNDS_RETRY_DELAY = timedelta(hours=24)
 
+INSERT_RUN = insert(ScheduleRun)
+UPSERT_RUN = INSERT_RUN.on_conflict_do_update(
+    index_elements=["schedule_id", "due_on"],
+    set_={name: INSERT_RUN.excluded[name] for name in ("problem", "transaction_id")},
+).execution_options(dml_strategy="raw")
+
 
 def notify_user(schedule: Schedule, notification_type: str, render_body: Callable[[], str]) -> None:
     add_notification(
@@ -31,12 +37,13 @@ def record_run(
     schedule: Schedule, problem: RunProblem | None, transaction: Transaction | None = None
 ) -> None:
     schedule.problem = problem
-    values = {"problem": problem, "transaction_id": transaction.id if transaction else None}
-    db.session.execute(
-        insert(ScheduleRun)
-        .values(schedule_id=schedule.id, due_on=schedule.next_run, **values)
-        .on_conflict_do_update(index_elements=["schedule_id", "due_on"], set_=values)
-    )
+    values = {
+        "schedule_id": schedule.id,
+        "due_on": schedule.next_run,
+        "problem": problem,
+        "transaction_id": transaction.id if transaction else None,
+    }
+    db.session.execute(UPSERT_RUN, values)
 
 
 def finish_run(schedule: Schedule) -> None:

@@ -4,11 +4,11 @@ from decimal import Decimal
 
 from flask_babel import gettext
 
-from navo.database import JsonObject, db
+from navo.database import JsonObject
 from navo.errors import ApiError
 from navo.payments.contracts import QuoteRequest
 from navo.payments.models import Quote
-from navo.payments.quotes import create_quote
+from navo.payments.quotes import build_quote
 from navo.providers.service import get_provider, look_up_account
 from navo.schedules.models import Schedule, ScheduleMode
 from navo.schedules.templates import WALLET_SOURCE
@@ -26,17 +26,16 @@ def fetch_bill(destination: JsonObject) -> Decimal | None:
 
 
 def quote_run(schedule: Schedule) -> Quote | None:
-    """Return None when the schedule pays a full bill and nothing is due."""
+    """Return an unstored quote, or None when the schedule pays a full bill and none is due."""
     is_fixed = schedule.mode == ScheduleMode.FIXED
     amount = schedule.amount if is_fixed else fetch_bill(schedule.destination)
     if amount is None:
         return None
     run_key = schedule.run_key
-    quote = create_quote(
+    quote = build_quote(
         QuoteRequest(schedule.account_id, WALLET_SOURCE, schedule.destination, amount)
     )
     if quote.destination.get("subscriber_id") != schedule.destination.get("subscriber_id"):
         raise ApiError(422, "holder_changed", gettext("This number has a new owner."))
     quote.exclusion_key = run_key
-    db.session.commit()
     return quote

@@ -10,7 +10,7 @@ from collections.abc import Iterator
 from contextlib import contextmanager, suppress
 from datetime import datetime, timedelta
 
-from sqlalchemy import exists, func, select
+from sqlalchemy import bindparam, exists, func, select
 
 from navo.accounts.sockets import emit_to_account
 from navo.database import db
@@ -20,6 +20,7 @@ from navo.ledger.service import InsufficientFundsError
 from navo.lines.models import Line
 from navo.market import get_current_time, get_operator_date
 from navo.payments.models import Quote, Transaction, TransactionStatus
+from navo.payments.quotes import IS_LIVE
 from navo.payments.steps import run_steps
 from navo.payments.submission import start_transaction
 from navo.schedules import outcomes
@@ -31,6 +32,23 @@ OUTAGE_RETRY_DELAY = timedelta(minutes=10)
 PENDING_CHECK_INTERVAL = timedelta(minutes=1)
 PAY_NOW_CHECK_INTERVAL = timedelta(seconds=2)
 
+LOCK_SCHEDULE = (
+    select(Schedule.id)
+    .filter_by(id=bindparam("schedule_id"), due_at=bindparam("due_at"))
+    .with_for_update()
+)
+SELECT_PRIMARY_LINE = select(Line.id).where(
+    Line.account_id == bindparam("account_id"), Line.is_primary
+)
+SELECT_LIVE_TRANSACTION = select(Transaction).where(
+    Transaction.exclusion_key == bindparam("run_key"), IS_LIVE
+)
+SELECT_UNRECORDED_TRANSACTION = (
+    select(Transaction)
+    .join(ScheduleRun)
+    .filter_by(schedule_id=bindparam("schedule_id"), due_on=bindparam("due_on"), problem=None)
+)
+
 
 class ScheduleChangedError(Exception):
     """The user or another worker changed the schedule since it was read."""
@@ -39,7 +57,7 @@ class ScheduleChangedError(Exception):
 @contextmanager
 def change_schedule(schedule: Schedule) -> Iterator[None]:
     locked_id = db.session.scalar(
-        select(Schedule.id).filter_by(id=schedule.id, due_at=schedule.due_at).with_for_update()
+        LOCK_SCHEDULE, {"schedule_id": schedule.id, "due_at": schedule.due_at}
     )
     if locked_id is None:
         db.session.rollback()
@@ -79,23 +97,18 @@ def advance_schedule(schedule: Schedule) -> None:
 
 def has_primary_line(account_id: uuid.UUID) -> bool:
     """False once the account's number has passed to a new holder."""
-    return bool(
-        db.session.scalar(select(exists().where(Line.account_id == account_id, Line.is_primary)))
-    )
+    return db.session.scalar(SELECT_PRIMARY_LINE, {"account_id": account_id}) is not None
 
 
 def find_run_transaction(schedule: Schedule) -> Transaction | None:
     """Return the run's live transaction, or else its last one whose outcome is not recorded."""
-    live_statuses = [TransactionStatus.PENDING, TransactionStatus.SUCCESS]
-    return db.session.scalar(
-        select(Transaction).where(
-            Transaction.exclusion_key == schedule.run_key, Transaction.status.in_(live_statuses)
-        )
-    ) or db.session.scalar(
-        select(Transaction)
-        .join(ScheduleRun)
-        .filter_by(schedule_id=schedule.id, due_on=schedule.next_run, problem=None)
-    )
+    parameters = {
+        "run_key": schedule.run_key,
+        "schedule_id": schedule.id,
+        "due_on": schedule.next_run,
+    }
+    live_transaction = db.session.scalar(SELECT_LIVE_TRANSACTION, parameters)
+    return live_transaction or db.session.scalar(SELECT_UNRECORDED_TRANSACTION, parameters)
 
 
 def follow_transaction(schedule: Schedule, transaction: Transaction) -> None:
@@ -162,7 +175,9 @@ def is_bill_being_paid(schedule: Schedule, since: datetime) -> bool:
         return False
     # Two schedules of one bill take turns from here to their commit.
     db.session.execute(select(func.pg_advisory_xact_lock(func.hashtext(schedule.account_number))))
-    is_pending = Transaction.status == TransactionStatus.PENDING
+    # Every pending transaction has `next_attempt_at`, whose index avoids a scan of the table.
+    is_unsettled = Transaction.next_attempt_at.is_not(None)
+    is_pending = is_unsettled & (Transaction.status == TransactionStatus.PENDING)
     is_recent = (Transaction.account_id == schedule.account_id) & (Transaction.created_at >= since)
     has_destination = Transaction.destination == schedule.destination
     return bool(db.session.scalar(select(exists().where(is_pending | is_recent, has_destination))))

@@ -14,6 +14,7 @@ from navo.errors import ApiError, NotFoundError
 from navo.market import get_current_time, get_operator_date
 from navo.pagination import Cursor, Page, fetch_page
 from navo.payments.models import Quote
+from navo.payments.quotes import store_quote
 from navo.schedules.dates import set_next_run, skip_to_date_after
 from navo.schedules.models import (
     Frequency,
@@ -29,7 +30,6 @@ from navo.schedules.templates import resolve_destination
 
 MAX_SCHEDULES = 30
 MAX_LEAD_TIME = timedelta(days=366)
-UPCOMING_COUNT = 3
 
 
 @dataclass(frozen=True)
@@ -44,14 +44,6 @@ def list_schedules(account_id: uuid.UUID) -> Sequence[Schedule]:
     return db.session.scalars(
         select(Schedule).filter_by(account_id=account_id).order_by(Schedule.next_run, Schedule.id)
     ).all()
-
-
-def list_upcoming_schedules(account_id: uuid.UUID) -> list[Schedule]:
-    """Return the next runs. A failed schedule's date has passed, so it comes first."""
-    schedules = [
-        item for item in list_schedules(account_id) if item.status != ScheduleStatus.PAUSED
-    ]
-    return schedules[:UPCOMING_COUNT]
 
 
 def get_schedule(
@@ -151,6 +143,7 @@ def quote_failed_run(account_id: uuid.UUID, schedule_id: uuid.UUID) -> Quote:
     quote = quote_run(schedule) if schedule.status == ScheduleStatus.FAILED else None
     if quote is None:
         raise ApiError(422, "nothing_due", gettext("There's nothing to pay right now."))
+    store_quote(quote)
     schedule = get_schedule(account_id, schedule_id, should_lock=True)
     if schedule.status == ScheduleStatus.FAILED:
         schedule.pay_now_expires_at = quote.expires_at
