@@ -17,7 +17,7 @@ interface AmountColumnProps {
 export function AmountColumn({ text, color, badge }: AmountColumnProps): ReactElement {
   return (
     <Column align="flex-end" gap={2} style={{ maxWidth: "45%" }}>
-      <Text weight="semibold" align="right" isTabular color={color}>
+      <Text weight="semibold" align="right" isTabular maxFontSizeMultiplier={1.4} color={color}>
         {text}
       </Text>
       {badge && <Badge {...badge} />}

@@ -12,7 +12,7 @@ export function Badge({ label, tone }: { label: string; tone: Tone }): ReactElem
   const colors = useColors();
   return (
     <View style={[styles.badge, { backgroundColor: colors[`${tone}Tint`] }]}>
-      <Text variant="small" weight="semibold" color={tone}>
+      <Text variant="small" weight="semibold" color={tone} maxFontSizeMultiplier={1.4}>
         {label}
       </Text>
     </View>

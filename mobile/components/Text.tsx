@@ -13,12 +13,19 @@ export interface TextProps extends NativeTextProps {
   isTabular?: boolean;
 }
 
+// Text that is large already grows less, as it does in the system's own apps.
+const MAX_FONT_SCALES: Partial<Record<keyof typeof TEXT_VARIANTS, number>> = {
+  display: 1.3,
+  heading: 1.5,
+  title: 1.8,
+};
+
 export function Text(props: TextProps): ReactElement {
   const { variant = "body", weight, color = "text", align, isTabular, style, ...rest } = props;
   const colors = useColors();
   return (
     <NativeText
-      maxFontSizeMultiplier={variant === "display" ? 1.3 : 2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
       style={[
         TEXT_VARIANTS[variant],
         { color: colors[color], textAlign: align },

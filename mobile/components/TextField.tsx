@@ -62,7 +62,7 @@ export function TextField(props: TextFieldProps): ReactElement {
             setIsFocused(false);
             inputProps.onBlur?.(event);
           }}
-          style={[styles.input, isLarge && styles.largeInput, { color: colors.text }]}
+          style={[styles.input, isLarge && styles.largeInput, { color: colors.text }, props.style]}
         />
         {trailing}
       </Row>

@@ -36,7 +36,9 @@ it("limits the native picker in the operator's time zone and reports its time on
       theme="light"
       value={LIMITS.minimumDate}
       onChange={onChange}
-      renderTrigger={(openPicker) => <Button title="From" onPress={openPicker} />}
+      renderTrigger={(openPicker) => (
+        <Button accessibilityLabel="Open" title="From" onPress={openPicker} />
+      )}
     />,
   );
 

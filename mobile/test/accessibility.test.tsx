@@ -8,7 +8,7 @@ it.each([
   ["a pressable without a role", <Pressable key="2" aria-label="Pay" onPress={jest.fn()} />],
   ["an input without a label", <TextInput key="3" />],
 ])("reports %s", (_name, control) => {
-  render(control);
+  render(<View>{control}</View>);
   const reportedControls = listUnlabelledControls();
   screen.rerender(<View />);
 

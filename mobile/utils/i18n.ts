@@ -26,6 +26,8 @@ void i18next.use(initReactI18next).init({
   // React Native renders strings as text.
   interpolation: { escapeValue: false },
 });
+// moment's Tajik months after a day end in an izafet ("8 январи"), which needs "соли 2027" after it.
+moment.updateLocale("tg", { months: moment.localeData("tg").months() });
 moment.locale("en");
 
 export const i18n = i18next;

@@ -70,7 +70,7 @@ export function SpendingChart({ totals, onSelect }: SpendingChartProps): ReactEl
 
 const styles = StyleSheet.create({
   chart: { flexWrap: "wrap" },
-  legend: { flexGrow: 1, flexBasis: 160 },
+  legend: { flexGrow: 1, flexShrink: 1, minWidth: 150 },
   swatch: { width: 10, height: 10, borderRadius: 3 },
-  name: { flex: 1 },
+  name: { flexGrow: 1, flexShrink: 1 },
 });

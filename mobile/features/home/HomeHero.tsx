@@ -43,7 +43,13 @@ function BalanceTile({ label, value, href }: BalanceTileProps): ReactElement {
         {label}
       </Text>
       {text ? (
-        <Text weight="bold" color="headerText" numberOfLines={1} adjustsFontSizeToFit>
+        <Text
+          weight="bold"
+          color="headerText"
+          maxFontSizeMultiplier={1.25}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {text}
         </Text>
       ) : (

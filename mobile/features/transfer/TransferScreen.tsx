@@ -6,7 +6,7 @@ import X from "lucide-react-native/icons/x";
 import { type ReactElement, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { z } from "zod";
 
 import type { Destination } from "@/api/generated/endpoints.schemas";
@@ -72,6 +72,7 @@ export function TransferScreen(): ReactElement {
       setValue("recipient", formatPhoneInput(selection.msisdn), { shouldValidate: true });
   }
 
+  const isNarrow = useWindowDimensions().width < 360;
   const scanButton = (
     <IconButton
       icon={Camera}
@@ -106,6 +107,7 @@ export function TransferScreen(): ReactElement {
           autoComplete="off"
           maxLength={32}
           formatInput={formatRecipientInput}
+          style={isNarrow && styles.narrowField}
           trailing={
             <Row style={styles.fieldActions}>
               <ContactPickerButton onPick={(msisdn) => selectRecipient({ msisdn })} />
@@ -140,4 +142,8 @@ export function TransferScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ fieldActions: { marginRight: -10 } });
+const styles = StyleSheet.create({
+  // Sixteen digits fit beside the two buttons.
+  narrowField: { fontSize: 14 },
+  fieldActions: { marginRight: -10 },
+});
