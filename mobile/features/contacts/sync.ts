@@ -40,7 +40,7 @@ export function requireFullSync(): Promise<void> {
 }
 
 export async function syncContacts(numbers: string[]): Promise<void> {
-  const { accountId } = useSession.getState();
+  const session = useSession.getState();
   const knownHashes = readHashes();
   const previous = storedAppUsers.get();
   const isFullSync = Math.abs(Date.now() - previous.fullSyncAt) >= FULL_SYNC_INTERVAL_MS;
@@ -56,7 +56,7 @@ export async function syncContacts(numbers: string[]): Promise<void> {
   for (let start = 0; start < pendingEntries.length; start += BATCH_SIZE) {
     const batch = pendingEntries.slice(start, start + BATCH_SIZE);
     const { hashes } = await matchContacts({ hashes: batch.map(({ hash }) => hash) });
-    if (useSession.getState().accountId !== accountId) return;
+    if (useSession.getState() !== session) return;
     for (const { msisdn, hash } of batch) if (hashes.includes(hash)) appUsers.add(msisdn);
   }
 
