@@ -1,4 +1,4 @@
-"""Add indexes for the filters and totals of large accounts"""
+"""Add indexes for filters, totals and contact matching"""
 
 import sqlalchemy as sa
 from alembic import op
@@ -25,3 +25,8 @@ def upgrade() -> None:
         postgresql_include=["category", "amount", "fee"],
         postgresql_where=sa.text("status = 'success' AND is_spending"),
     )
+    op.drop_index("ix_lines_primary_msisdn_hash", "lines")
+    op.create_index(
+        "ix_lines_msisdn_hash", "lines", [sa.literal_column("sha256(decode(msisdn, 'escape'))")]
+    )
+    op.execute("ANALYZE lines")

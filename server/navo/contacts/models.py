@@ -1,6 +1,6 @@
 import uuid
 
-from sqlalchemy import ForeignKey, Index, func, literal_column, text
+from sqlalchemy import ForeignKey, Index, func, literal_column
 from sqlalchemy.orm import Mapped, mapped_column
 
 from navo.database import Model
@@ -8,7 +8,8 @@ from navo.lines.models import Line
 
 LINE_MSISDN_HASH = func.sha256(func.decode(Line.msisdn, literal_column("'escape'")))
 
-Index("ix_lines_primary_msisdn_hash", LINE_MSISDN_HASH, postgresql_where=text("is_primary"))
+# Not partial: the planner ignores a partial index's statistics, and would hash every line.
+Index("ix_lines_msisdn_hash", LINE_MSISDN_HASH)
 
 
 class HiddenAccount(Model):

@@ -31,4 +31,6 @@ def build_search_condition(search: str) -> ColumnElement[bool]:
     if re.fullmatch(r"\+?[0-9]{1,9}(\.[0-9]{0,2})?", amount_text):
         amount = Decimal(amount_text)
         conditions += [Transaction.amount == amount, Transaction.amount + Transaction.fee == amount]
-    return or_(*conditions)
+    # The planner expects few matches of a bare LIKE, and tests all of the account's rows. COALESCE
+    # hides it, so that the scan follows the index and stops at a full page.
+    return func.coalesce(or_(*conditions), False)
