@@ -1,9 +1,11 @@
 /** The app's one HTTP client. The generated endpoints send every request through it. */
 import axios, { type AxiosRequestConfig, isCancel } from "axios";
+import Constants from "expo-constants";
 
 import { recordServerTime } from "@/utils/clock";
 import { i18n } from "@/utils/i18n";
 
+import { recordRefusal, requestPinConfirmation } from "./access";
 import { setServerReachable } from "./connectivity";
 import { type ApiError, convertToApiError } from "./errors";
 import { getTokens, saveTokens, type Tokens } from "./tokens";
@@ -28,6 +30,7 @@ async function sendOnce<Data>(config: AxiosRequestConfig): Promise<Data> {
   const headers = {
     ...config.headers,
     "Accept-Language": i18n.language,
+    "X-App-Version": Constants.expoConfig?.version,
     Authorization: accessToken && `Bearer ${accessToken}`,
   };
   try {
@@ -38,6 +41,7 @@ async function sendOnce<Data>(config: AxiosRequestConfig): Promise<Data> {
   } catch (error) {
     const apiError = convertToApiError(error);
     if (!isCancel(error)) setServerReachable(apiError.code !== "unreachable");
+    recordRefusal(apiError);
     throw apiError;
   }
 }
@@ -63,17 +67,27 @@ export function refreshTokens(): Promise<void> {
   return pendingRefresh;
 }
 
-export async function sendRequest<Data>(
-  config: AxiosRequestConfig,
-  options?: AxiosRequestConfig,
-): Promise<Data> {
+async function sendWithRefresh<Data>(config: AxiosRequestConfig): Promise<Data> {
   const sentTokens = getTokens();
   try {
-    return await sendOnce<Data>({ ...config, ...options });
+    return await sendOnce<Data>(config);
   } catch (error) {
     const isSameAccount = sentTokens && getTokens()?.accountId === sentTokens.accountId;
     if (convertToApiError(error).status !== 401 || !isSameAccount) throw error;
     if (getTokens() === sentTokens) await refreshTokens();
-    return sendOnce<Data>({ ...config, ...options });
+    return sendOnce<Data>(config);
+  }
+}
+
+export async function sendRequest<Data>(
+  config: AxiosRequestConfig,
+  options?: AxiosRequestConfig,
+): Promise<Data> {
+  try {
+    return await sendWithRefresh<Data>({ ...config, ...options });
+  } catch (error) {
+    const isPinRequired = convertToApiError(error).code === "pin_confirmation_required";
+    if (!isPinRequired || !(await requestPinConfirmation())) throw error;
+    return sendWithRefresh<Data>({ ...config, ...options });
   }
 }

@@ -11,3 +11,9 @@ export type AppSettings = z.infer<typeof appSettingsSchema>;
 export function parseAppSettings(values: Partial<AppSettings>): AppSettings {
   return appSettingsSchema.parse(values);
 }
+
+export function assertHttps(settings: AppSettings): void {
+  for (const [name, url] of Object.entries(settings)) {
+    if (!url.startsWith("https://")) throw new Error(`${name} must use HTTPS in a release: ${url}`);
+  }
+}

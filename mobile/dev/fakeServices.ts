@@ -3,6 +3,7 @@ import type { Services } from "@/services/types";
 import { fakeCallAudioService } from "./fakes/callAudio";
 import { fakeContactsService } from "./fakes/contacts";
 import { fakeDatePickerService } from "./fakes/datePicker";
+import { fakeDeviceSecurityService } from "./fakes/deviceSecurity";
 import { fakeDocumentService } from "./fakes/documents";
 import { fakePhotoService } from "./fakes/photos";
 import { fakePushService } from "./fakes/push";
@@ -14,6 +15,7 @@ export const fakeServices: Services = {
   callAudio: fakeCallAudioService,
   contacts: fakeContactsService,
   datePicker: fakeDatePickerService,
+  deviceSecurity: fakeDeviceSecurityService,
   documents: fakeDocumentService,
   photos: fakePhotoService,
   push: fakePushService,

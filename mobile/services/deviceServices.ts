@@ -1,6 +1,7 @@
 import { deviceCallAudioService } from "./callAudio";
 import { deviceContactsService } from "./contacts";
 import { deviceDatePickerService } from "./datePicker";
+import { deviceSecurityService } from "./deviceSecurity";
 import { deviceDocumentService } from "./documents";
 import { devicePhotoService } from "./photos";
 import { devicePushService } from "./push";
@@ -13,6 +14,7 @@ export const deviceServices: Services = {
   callAudio: deviceCallAudioService,
   contacts: deviceContactsService,
   datePicker: deviceDatePickerService,
+  deviceSecurity: deviceSecurityService,
   documents: deviceDocumentService,
   photos: devicePhotoService,
   push: devicePushService,

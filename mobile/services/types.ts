@@ -1,6 +1,7 @@
 import type { CallAudioService } from "./callAudio";
 import type { ContactsService } from "./contacts";
 import type { DatePickerService } from "./datePicker";
+import type { DeviceSecurityService } from "./deviceSecurity";
 import type { DocumentService } from "./documents";
 import type { PhotoService } from "./photos";
 import type { PushService } from "./push";
@@ -13,6 +14,7 @@ export interface Services {
   callAudio: CallAudioService;
   contacts: ContactsService;
   datePicker: DatePickerService;
+  deviceSecurity: DeviceSecurityService;
   documents: DocumentService;
   photos: PhotoService;
   push: PushService;

@@ -3,6 +3,7 @@ import type { Services } from "@/services/types";
 import { createFakeCallAudioService } from "./fakes/callAudio";
 import { createFakeContactsService } from "./fakes/contacts";
 import { createFakeDatePickerService } from "./fakes/datePicker";
+import { createFakeDeviceSecurityService } from "./fakes/deviceSecurity";
 import { createFakeDocumentService } from "./fakes/documents";
 import { createFakePhotoService } from "./fakes/photos";
 import { createFakePushService } from "./fakes/push";
@@ -15,6 +16,7 @@ export function createFakeServices() {
     callAudio: createFakeCallAudioService(),
     contacts: createFakeContactsService(),
     datePicker: createFakeDatePickerService(),
+    deviceSecurity: createFakeDeviceSecurityService(),
     documents: createFakeDocumentService(),
     photos: createFakePhotoService(),
     push: createFakePushService(),

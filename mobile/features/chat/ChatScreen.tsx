@@ -16,6 +16,7 @@ import { Column } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { SCREEN_MARGIN } from "@/constants/theme";
 import { storedActiveMsisdn, useHome, usePrimaryHome } from "@/features/lines/useHome";
+import { useRestriction } from "@/features/security/useRestriction";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useStoredValue } from "@/hooks/useStoredValue";
 import { formatMsisdn, parseMsisdn } from "@/utils/phoneNumbers";
@@ -113,7 +114,10 @@ function useLinkedLineSwitch(): void {
 export function ChatScreen(): ReactElement {
   const { t } = useTranslation();
   const home = useHome();
-  const msisdn = home.data?.line.msisdn;
+  // A restricted session is refused Home, and learns its line from the restriction.
+  const restriction = useRestriction();
+  const msisdn = restriction.isEnabled ? restriction.data?.msisdn : home.data?.line.msisdn;
+  const { error, refetch } = restriction.isEnabled ? restriction : home;
   useLinkedLineSwitch();
   return (
     // The composer's padding for the home bar slides under the keyboard.
@@ -130,8 +134,8 @@ export function ChatScreen(): ReactElement {
           />
         }
       >
-        <QueryView query={home} skeleton={<ThreadSkeleton />}>
-          {({ line }) => <Conversation key={line.msisdn} msisdn={line.msisdn} />}
+        <QueryView query={{ data: msisdn, error, refetch }} skeleton={<ThreadSkeleton />}>
+          {(data) => <Conversation key={data} msisdn={data} />}
         </QueryView>
       </Screen>
     </KeyboardAvoidingView>

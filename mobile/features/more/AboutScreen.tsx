@@ -1,5 +1,4 @@
 import Constants from "expo-constants";
-import * as Linking from "expo-linking";
 import FileText from "lucide-react-native/icons/file-text";
 import LockKeyhole from "lucide-react-native/icons/lock-keyhole";
 import type { ReactElement } from "react";
@@ -14,12 +13,8 @@ import { ScrollScreen } from "@/components/Screen";
 import { Column } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useEnvironment } from "@/context/environment";
-import { i18n } from "@/utils/i18n";
-import { showErrorToast } from "@/utils/toasts";
 
-function openLink(url: string): void {
-  Linking.openURL(url).catch(() => showErrorToast(i18n.t("more.linkError")));
-}
+import { openLink } from "./openLink";
 
 export function AboutScreen(): ReactElement {
   const { t } = useTranslation();

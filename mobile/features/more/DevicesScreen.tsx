@@ -1,6 +1,6 @@
 import { router } from "expo-router";
-import KeyRound from "lucide-react-native/icons/key-round";
 import Smartphone from "lucide-react-native/icons/smartphone";
+import UserRoundX from "lucide-react-native/icons/user-round-x";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -19,6 +19,7 @@ import { SectionHeader } from "@/components/SectionHeader";
 import { ListSkeleton } from "@/components/Skeleton";
 import { Text } from "@/components/Text";
 import { TextLink } from "@/components/TextLink";
+import { SecurityOptions } from "@/features/security/SecurityOptions";
 import { useConfirmedRequest } from "@/hooks/useConfirmedRequest";
 import { formatDay, formatTime } from "@/utils/dates";
 
@@ -54,13 +55,7 @@ export function DevicesScreen(): ReactElement {
   return (
     <ScrollScreen header={<Header title={t("more.security")} />} onRefresh={devices.refetch}>
       <CachedDataNotice query={devices} />
-      <ListCard>
-        <ListRow
-          leading={<IconTile icon={KeyRound} tone="amber" />}
-          title={t("pin.title")}
-          onPress={() => router.push("/pin")}
-        />
-      </ListCard>
+      <SecurityOptions />
       <SectionHeader title={t("more.devices")} />
       <QueryView query={devices} skeleton={<ListSkeleton rowCount={2} />}>
         {({ items }) => (
@@ -79,6 +74,14 @@ export function DevicesScreen(): ReactElement {
           </>
         )}
       </QueryView>
+      <ListCard>
+        <ListRow
+          leading={<IconTile icon={UserRoundX} tone="red" />}
+          title={t("security.close.title")}
+          titleColor="red"
+          onPress={() => router.push("/close-account")}
+        />
+      </ListCard>
       <ConfirmSheet
         {...signOutRequest.sheetProps}
         title={

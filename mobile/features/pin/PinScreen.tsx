@@ -1,8 +1,11 @@
+import { router } from "expo-router";
 import LockKeyhole from "lucide-react-native/icons/lock-keyhole";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { changePin, verifyPin } from "@/api/generated/endpoints";
+import { changePin, useGetPinStatus, verifyPin } from "@/api/generated/endpoints";
+import { TRANSIENT_QUERY_OPTIONS } from "@/api/queryClient";
+import { Button } from "@/components/Button";
 import { ConnectionBanner } from "@/components/ConnectionBanner";
 import { Header } from "@/components/Header";
 import { IconTile } from "@/components/IconTile";
@@ -17,6 +20,7 @@ import { showSuccessToast } from "@/utils/toasts";
 export function PinScreen(): ReactElement {
   const { t } = useTranslation();
   const [currentPin, setCurrentPin] = useState<string>();
+  const hasPin = useGetPinStatus({ query: TRANSIENT_QUERY_OPTIONS }).data?.isSet;
 
   function reportSaved(): void {
     showSuccessToast(t("pin.saved"));
@@ -40,6 +44,13 @@ export function PinScreen(): ReactElement {
           message={t("pin.changeMessage")}
           submitPin={(pin) => verifyPin({ pin }).then(() => setCurrentPin(pin))}
           onCreated={reportSaved}
+        />
+      )}
+      {hasPin && !currentPin && (
+        <Button
+          variant="link"
+          label={t("pin.reset.forgot")}
+          onPress={() => router.replace("/pin-reset")}
         />
       )}
     </ScrollScreen>

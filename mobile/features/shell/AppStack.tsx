@@ -1,9 +1,11 @@
 import { Stack } from "expo-router";
-import type { PropsWithChildren, ReactElement } from "react";
+import type { ComponentProps, ReactElement } from "react";
 
 import { useColors } from "@/hooks/useColors";
 
-export function AppStack({ children }: PropsWithChildren): ReactElement {
+type AppStackProps = Pick<ComponentProps<typeof Stack>, "children" | "screenLayout">;
+
+export function AppStack(props: AppStackProps): ReactElement {
   const contentStyle = { backgroundColor: useColors().background };
-  return <Stack screenOptions={{ headerShown: false, contentStyle }}>{children}</Stack>;
+  return <Stack screenOptions={{ headerShown: false, contentStyle }} {...props} />;
 }

@@ -15,6 +15,7 @@ import { queryClient } from "@/api/queryClient";
 import { Toasts } from "@/components/Toasts";
 import { useEnvironment } from "@/context/environment";
 import { restoreSession, useSession } from "@/context/session";
+import { AppCover } from "@/features/security/AppCover";
 
 import { AppStack } from "./AppStack";
 import { useConnectivityMonitor } from "./useConnectivityMonitor";
@@ -49,17 +50,19 @@ export function RootLayout(): ReactElement | null {
     <GestureHandlerRootView>
       <KeyboardProvider>
         <QueryClientProvider client={queryClient}>
-          <BottomSheetModalProvider>
-            <StatusBar style="light" />
-            <AppStack>
-              <Stack.Protected guard={isSignedIn}>
-                <Stack.Screen name="(app)" />
-              </Stack.Protected>
-              <Stack.Protected guard={!isSignedIn}>
-                <Stack.Screen name="(auth)" />
-              </Stack.Protected>
-            </AppStack>
-          </BottomSheetModalProvider>
+          <AppCover>
+            <BottomSheetModalProvider>
+              <StatusBar style="light" />
+              <AppStack>
+                <Stack.Protected guard={isSignedIn}>
+                  <Stack.Screen name="(app)" />
+                </Stack.Protected>
+                <Stack.Protected guard={!isSignedIn}>
+                  <Stack.Screen name="(auth)" />
+                </Stack.Protected>
+              </AppStack>
+            </BottomSheetModalProvider>
+          </AppCover>
           <Toasts />
         </QueryClientProvider>
       </KeyboardProvider>

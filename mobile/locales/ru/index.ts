@@ -19,6 +19,7 @@ import providers from "./providers.json";
 import qr from "./qr.json";
 import scanner from "./scanner.json";
 import schedules from "./schedules.json";
+import security from "./security.json";
 import shell from "./shell.json";
 import transfer from "./transfer.json";
 import usage from "./usage.json";
@@ -46,6 +47,7 @@ export const ru = {
   qr,
   scanner,
   schedules,
+  security,
   shell,
   transfer,
   usage,

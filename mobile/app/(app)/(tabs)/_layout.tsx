@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 
 import { useMissedCallCount } from "@/features/calls/useMissedCallCount";
 import { useHome } from "@/features/lines/useHome";
+import { renderRestrictionGate } from "@/features/security/RestrictionGate";
 import { TabBar } from "@/features/shell/TabBar";
 
 export default function TabLayout(): ReactElement {
@@ -10,6 +11,7 @@ export default function TabLayout(): ReactElement {
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
+      screenLayout={renderRestrictionGate}
       tabBar={(props) => <TabBar {...props} badgeCounts={badgeCounts} />}
     />
   );

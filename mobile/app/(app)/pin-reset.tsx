@@ -1,0 +1,1 @@
+export { PinResetScreen as default } from "@/features/pin/PinResetScreen";

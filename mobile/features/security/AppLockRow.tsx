@@ -1,0 +1,48 @@
+import { useMutation } from "@tanstack/react-query";
+import FingerprintPattern from "lucide-react-native/icons/fingerprint-pattern";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Switch } from "react-native";
+
+import { IconTile } from "@/components/IconTile";
+import { ListRow } from "@/components/ListRow";
+import { useServices } from "@/context/environment";
+import { useColors } from "@/hooks/useColors";
+import { useStoredValue } from "@/hooks/useStoredValue";
+import { showErrorToast } from "@/utils/toasts";
+
+import { storedIsAppLockEnabled } from "./appLock";
+
+export function AppLockRow(): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { deviceSecurity } = useServices();
+  const isEnabled = useStoredValue(storedIsAppLockEnabled);
+  const change = useMutation({
+    mutationFn: async (shouldEnable: boolean) => {
+      if (!(await deviceSecurity.canAuthenticate())) {
+        showErrorToast(t("security.noScreenLock"));
+      } else if (await deviceSecurity.authenticate(t("security.appLock"), t("common.cancel"))) {
+        await storedIsAppLockEnabled.set(shouldEnable);
+      }
+    },
+    onError: () => showErrorToast(t("common.unexpectedError")),
+  });
+  return (
+    <ListRow
+      leading={<IconTile icon={FingerprintPattern} tone="green" />}
+      title={t("security.appLock")}
+      subtitle={t("security.appLockHint")}
+      trailing={
+        <Switch
+          aria-label={t("security.appLock")}
+          value={isEnabled}
+          disabled={change.isPending}
+          thumbColor={colors.headerText}
+          trackColor={{ true: colors.green, false: colors.fieldBorder }}
+          onValueChange={(value) => change.mutate(value)}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,40 @@
+import * as LocalAuthentication from "expo-local-authentication";
+import * as ScreenCapture from "expo-screen-capture";
+import { Platform } from "react-native";
+
+import { deviceSecurityService } from "./deviceSecurity";
+
+jest.mock("expo-local-authentication", () => ({
+  SecurityLevel: { NONE: 0, SECRET: 1 },
+  getEnrolledLevelAsync: jest.fn(),
+  authenticateAsync: jest.fn(),
+}));
+jest.mock("expo-screen-capture", () => ({
+  enableAppSwitcherProtectionAsync: jest.fn(),
+  preventScreenCaptureAsync: jest.fn(),
+}));
+
+it.each([
+  [LocalAuthentication.SecurityLevel.NONE, false],
+  [LocalAuthentication.SecurityLevel.SECRET, true],
+])("at security level %d, can authenticate: %s", async (level, expected) => {
+  jest.mocked(LocalAuthentication.getEnrolledLevelAsync).mockResolvedValue(level);
+
+  expect(await deviceSecurityService.canAuthenticate()).toBe(expected);
+});
+
+it("reports a cancelled prompt as a failure", async () => {
+  jest
+    .mocked(LocalAuthentication.authenticateAsync)
+    .mockResolvedValue({ success: false, error: "user_cancel" });
+
+  expect(await deviceSecurityService.authenticate("Unlock", "Cancel")).toBe(false);
+});
+
+it("hides the app switcher's preview with the call that the platform has", async () => {
+  await deviceSecurityService.hideInAppSwitcher();
+
+  const isIos = Platform.OS === "ios";
+  expect(ScreenCapture.enableAppSwitcherProtectionAsync).toHaveBeenCalledTimes(isIos ? 1 : 0);
+  expect(ScreenCapture.preventScreenCaptureAsync).toHaveBeenCalledTimes(isIos ? 0 : 1);
+});
