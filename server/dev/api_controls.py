@@ -9,6 +9,7 @@ from flask import Blueprint, abort, request
 from navo.database import JsonObject, db
 from navo.errors import ApiError
 from navo.market import get_current_time, get_operator_date
+from navo.otp.models import OtpChallenge, OtpPurpose
 from navo.payments.models import Quote
 from navo.schedules.models import Schedule
 
@@ -42,6 +43,13 @@ def set_route_fault() -> tuple[str, int]:
 @blueprint.post("/quotes/<uuid:quote_id>/expire")
 def expire_quote(quote_id: uuid.UUID) -> tuple[str, int]:
     db.get_or_404(Quote, quote_id).expires_at = get_current_time()
+    db.session.commit()
+    return "", 204
+
+
+@blueprint.post("/otp/<msisdn>/allow-resend")
+def allow_sign_in_otp_resend(msisdn: str) -> tuple[str, int]:
+    db.get_or_404(OtpChallenge, (msisdn, OtpPurpose.SIGN_IN)).resend_at = get_current_time()
     db.session.commit()
     return "", 204
 
