@@ -101,7 +101,7 @@ function ResetSteps(): ReactElement {
       icon={RotateCcwKey}
       title={t("pin.reset.forgot")}
       message={t("pin.reset.explanation")}
-      action={{ label: t("pin.newTitle"), onPress: () => setIsStarted(true) }}
+      action={{ label: t("pin.reset.start"), onPress: () => setIsStarted(true) }}
     />
   );
 }

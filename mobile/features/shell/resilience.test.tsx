@@ -27,7 +27,7 @@ it.each([
   ["truncated", '{"clientState":{"quer'],
   ["misshapen", '{"timestamp":1,"clientState":{"queries":7}}'],
   ["older", '{"timestamp":1,"buster":"0.9.0","clientState":{"queries":[],"mutations":[]}}'],
-])("treats a %s cache as a miss, and keeps an unsent idempotency key", async (_kind, json) => {
+])("treats the %s cache as a miss, and keeps an unsent idempotency key", async (_kind, json) => {
   const submissions = [{ quoteId: "quote-1", idempotencyKey: "key-1" }];
   fakeServer.refuse("POST /quotes/quote-1/cancel", 503, "unavailable", "Unavailable.");
   await storeAccountJson("submissions", JSON.stringify(submissions));
