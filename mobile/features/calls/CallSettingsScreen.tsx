@@ -96,6 +96,8 @@ function BlockedCallers(): ReactElement {
 export function CallSettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const discoverability = useGetDiscoverability();
+  // Starts the request of the blocked list, which mounts only after `discoverability` loads.
+  useListBlockedCallers();
   return (
     <ScrollScreen header={<Header title={t("calls.settings.title")} />}>
       <QueryView query={discoverability} skeleton={<ListSkeleton rowCount={3} />}>

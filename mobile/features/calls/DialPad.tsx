@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions } from "react-native";
 
@@ -25,7 +25,7 @@ interface DialPadProps {
   isInCall?: boolean;
 }
 
-export function DialPad({ onKey, isInCall }: DialPadProps): ReactElement {
+export const DialPad = memo(function DialPad({ onKey, isInCall }: DialPadProps): ReactElement {
   const { i18n } = useTranslation();
   const colors = useColors();
   const isShort = useIsShortScreen();
@@ -73,7 +73,7 @@ export function DialPad({ onKey, isInCall }: DialPadProps): ReactElement {
       ))}
     </Column>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pad: { width: "100%", maxWidth: DIAL_PAD_WIDTH, alignSelf: "center" },

@@ -6,7 +6,7 @@ import Phone from "lucide-react-native/icons/phone";
 import Settings from "lucide-react-native/icons/settings";
 import Signal from "lucide-react-native/icons/signal";
 import Wifi from "lucide-react-native/icons/wifi";
-import { type ReactElement, useDeferredValue, useMemo, useState } from "react";
+import { memo, type ReactElement, useCallback, useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 import { z } from "zod";
@@ -40,23 +40,59 @@ const storedCallType = defineStoredValue({
   defaultValue: "cellular",
 });
 
+interface KeypadMatchesProps {
+  keys: string;
+  onChoose: (keys: string) => void;
+}
+
+const KeypadMatches = memo(function KeypadMatches({ keys, onChoose }: KeypadMatchesProps) {
+  const contacts = useAddressBook().data?.contacts;
+  const appUsers = useAppUsers();
+  const matches = findMatches(contacts ?? [], keys);
+  if (matches.length === 0) return null;
+  return (
+    <ListCard>
+      {matches.map(({ contact, number }) => (
+        <ContactRow
+          key={contact.id + number}
+          name={contact.name}
+          numbers={[number]}
+          isAppUser={appUsers.has(number)}
+          onPress={() => onChoose(convertToKeys(number))}
+        />
+      ))}
+    </ListCard>
+  );
+});
+
+const CallTypeSelector = memo(function CallTypeSelector(props: {
+  callType: "cellular" | "internet";
+}) {
+  const { callType } = props;
+  const { t } = useTranslation();
+  return (
+    <SegmentedControl
+      options={[
+        { value: "cellular", label: t("calls.types.cellular"), icon: Signal },
+        { value: "internet", label: t("calls.types.internet"), icon: Wifi },
+      ]}
+      value={callType}
+      onChange={(type) => void storedCallType.set(type)}
+    />
+  );
+});
+
 export function KeypadSection({ dialer }: { dialer: Dialer }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const isShort = useIsShortScreen();
   const callType = useStoredValue(storedCallType);
-  const contacts = useAddressBook().data?.contacts;
-  const appUsers = useAppUsers();
   const [keys, setKeys] = useState("");
   const deferredKeys = useDeferredValue(keys);
-  const matches = useMemo(
-    () => findMatches(contacts ?? [], deferredKeys),
-    [contacts, deferredKeys],
-  );
 
-  function appendKey(key: string): void {
+  const appendKey = useCallback((key: string) => {
     setKeys((typed) => (key === "+" && typed ? typed : (typed + key).slice(0, MAX_KEY_COUNT)));
-  }
+  }, []);
 
   async function pasteNumber(): Promise<void> {
     const number = normalizeNumber(await getStringAsync());
@@ -67,19 +103,7 @@ export function KeypadSection({ dialer }: { dialer: Dialer }): ReactElement {
   return (
     <ScrollView contentContainerStyle={[styles.content, { paddingVertical: isShort ? 6 : 12 }]}>
       <ScrollView nestedScrollEnabled style={styles.matches}>
-        {matches.length > 0 && (
-          <ListCard>
-            {matches.map(({ contact, number }) => (
-              <ContactRow
-                key={contact.id + number}
-                name={contact.name}
-                numbers={[number]}
-                isAppUser={appUsers.has(number)}
-                onPress={() => setKeys(convertToKeys(number))}
-              />
-            ))}
-          </ListCard>
-        )}
+        <KeypadMatches keys={deferredKeys} onChoose={setKeys} />
       </ScrollView>
       <Column gap={isShort ? 6 : 12} style={styles.controls}>
         <Column justify="center" style={{ minHeight: isShort ? 40 : 52 }}>
@@ -100,14 +124,7 @@ export function KeypadSection({ dialer }: { dialer: Dialer }): ReactElement {
           )}
         </Column>
         <DialPad onKey={appendKey} />
-        <SegmentedControl
-          options={[
-            { value: "cellular", label: t("calls.types.cellular"), icon: Signal },
-            { value: "internet", label: t("calls.types.internet"), icon: Wifi },
-          ]}
-          value={callType}
-          onChange={(type) => void storedCallType.set(type)}
-        />
+        <CallTypeSelector callType={callType} />
         <Row justify="space-between" style={styles.actions}>
           <IconButton
             icon={ClipboardPaste}

@@ -2,7 +2,7 @@ import { openSettings } from "expo-linking";
 import Contact from "lucide-react-native/icons/contact";
 import Info from "lucide-react-native/icons/info";
 import SearchX from "lucide-react-native/icons/search-x";
-import { type ReactElement, useDeferredValue, useMemo, useState } from "react";
+import { memo, type ReactElement, useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { GroupedList } from "@/components/GroupedList";
@@ -33,6 +33,25 @@ interface ContactListProps {
 }
 
 const getSection = (contact: ContactItem): string => contact.section;
+
+interface ContactListRowProps {
+  contact: ContactItem;
+  isAppUser: boolean;
+  onPress: (contact: ContactItem) => void;
+}
+
+/** Memoized, because the list renders again for each keystroke in its search field. */
+const ContactListRow = memo(function ContactListRow(props: ContactListRowProps): ReactElement {
+  const { contact, isAppUser, onPress } = props;
+  return (
+    <ContactRow
+      name={contact.name}
+      numbers={contact.numbers}
+      isAppUser={isAppUser}
+      onPress={() => onPress(contact)}
+    />
+  );
+});
 
 /** The searchable contacts, with the permission, loading, empty and error states. */
 export function ContactList({ selectRows, onPress, alternative }: ContactListProps): ReactElement {
@@ -99,11 +118,10 @@ export function ContactList({ selectRows, onPress, alternative }: ContactListPro
       items={matches}
       getGroupTitle={getSection}
       renderItem={(contact) => (
-        <ContactRow
-          name={contact.name}
-          numbers={contact.numbers}
+        <ContactListRow
+          contact={contact}
           isAppUser={contact.numbers.some((number) => appUsers.has(number))}
-          onPress={() => onPress(contact)}
+          onPress={onPress}
         />
       )}
       header={header}

@@ -5,7 +5,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { useListSchedules } from "@/api/generated/endpoints";
+import { useListAutoTopUps, useListLines, useListSchedules } from "@/api/generated/endpoints";
 import type { Schedule } from "@/api/generated/endpoints.schemas";
 import { refreshAccountData } from "@/api/queryClient";
 import { Card, ListCard } from "@/components/Card";
@@ -51,6 +51,9 @@ function Schedules({ schedules }: { schedules: Schedule[] }): ReactElement {
 export function ScheduleListScreen(): ReactElement {
   const { t } = useTranslation();
   const schedules = useListSchedules();
+  // Starts the requests of AutoTopUps, which mounts only after `schedules` loads.
+  useListAutoTopUps();
+  useListLines();
   const addAction = {
     label: t("schedules.add"),
     isDisabled: !useIsOnline(),
