@@ -15,6 +15,7 @@ export default defineConfig({
   projects: [
     { name: "tests", testMatch: "*.spec.ts" },
     { name: "screenshots", testMatch: "*.capture.ts", timeout: 300_000 },
+    { name: "benchmarks", testMatch: "*.bench.ts", timeout: 300_000 },
   ],
   use: {
     baseURL: APP_URL,

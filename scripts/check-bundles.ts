@@ -1,9 +1,11 @@
-/** Exports the production entry for both platforms and fails if a bundle holds stand-ins. */
+/** Exports the production entry for both platforms and fails if a bundle holds stand-ins or is too large. */
 import { execFileSync } from "node:child_process";
-import { readdirSync, readFileSync } from "node:fs";
+import { readdirSync, readFileSync, statSync } from "node:fs";
 import path from "node:path";
 
 const STAND_IN_PATTERN = /mobile\/(dev|test)\/|\.test\.tsx?$/;
+// Bytecode plus assets, slightly above the sizes in docs/performance-app.md.
+const MAX_BYTES_BY_PLATFORM = { android: 8_400_000, ios: 8_400_000 };
 
 function exportBundle(platform: string): string[] {
   const outputDirectory = path.resolve("mobile/dist", platform);
@@ -30,12 +32,19 @@ function listSources(files: string[]): string[] {
     .flatMap((file): string[] => JSON.parse(readFileSync(file, "utf8")).sources);
 }
 
-for (const platform of ["android", "ios"]) {
-  const sources = listSources(exportBundle(platform));
+function sumFileSizes(files: string[]): number {
+  return files.reduce((byteCount, file) => byteCount + statSync(file).size, 0);
+}
+
+for (const [platform, maxBytes] of Object.entries(MAX_BYTES_BY_PLATFORM)) {
+  const files = exportBundle(platform);
+  const sources = listSources(files);
   if (!sources.some((source) => source.endsWith("mobile/AppRoot.tsx"))) {
     throw new Error(`${platform} source map does not list mobile/AppRoot.tsx`);
   }
   const standIns = sources.filter((source) => STAND_IN_PATTERN.test(source));
   if (standIns.length > 0) throw new Error(`${platform} bundle holds ${standIns.join(", ")}`);
-  console.log(`${platform}: ${sources.length} modules, no stand-ins`);
+  const byteCount = sumFileSizes(files.filter((file) => !file.endsWith(".map")));
+  console.log(`${platform}: ${byteCount} bytes, ${sources.length} modules, no stand-ins`);
+  if (byteCount > maxBytes) throw new Error(`${platform} export exceeds ${maxBytes} bytes`);
 }
