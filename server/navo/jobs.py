@@ -57,6 +57,7 @@ def configure_celery(app: Flask, settings: Settings) -> None:
         },
         broker_connection_max_retries=None,
         task_queues={queue: {"routing_key": queue} for queue in QUEUES},
+        task_routes={"navo.schedules.tasks.run_*": {"queue": BULK_QUEUE}},
         task_ignore_result=True,
         task_publish_retry=False,
         worker_enable_remote_control=False,

@@ -41,7 +41,7 @@ def dispatch_due_schedules() -> None:
         run_schedule.delay(schedule_id, lease_end.isoformat())
 
 
-@celery.task(queue=BULK_QUEUE)
+@celery.task
 def run_schedule(schedule_id: str, due_at: str) -> None:
     process_schedule(uuid.UUID(schedule_id), datetime.fromisoformat(due_at))
 
@@ -64,7 +64,7 @@ def dispatch_balance_checks() -> None:
         run_balance_check.delay(line_id)
 
 
-@celery.task(queue=BULK_QUEUE)
+@celery.task
 def run_balance_check(line_id: str) -> None:
     check_line_balance(uuid.UUID(line_id))
 
