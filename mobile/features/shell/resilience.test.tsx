@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen, waitFor } from "@testing-library/react-native";
 
+import { storedOutbox } from "@/features/chat/outbox";
 import { storedSubmissions } from "@/features/payment/submissions";
 import { createHome, createQuote, getFutureTime, MSISDN, TOKENS } from "@/test/factories";
 import { fakeServer } from "@/test/fakeServer";
@@ -27,8 +28,10 @@ it.each([
   ["truncated", '{"clientState":{"quer'],
   ["misshapen", '{"timestamp":1,"clientState":{"queries":7}}'],
   ["older", '{"timestamp":1,"buster":"0.9.0","clientState":{"queries":[],"mutations":[]}}'],
-])("treats the %s cache as a miss, and keeps an unsent idempotency key", async (_kind, json) => {
+])("treats the %s cache as a miss, and keeps what is unsent", async (_kind, json) => {
   const submissions = [{ quoteId: "quote-1", idempotencyKey: "key-1" }];
+  const message = { clientId: "client-1", msisdn: MSISDN, createdAt: 1, text: "Hello" };
+  await storeAccountJson("chatOutbox", JSON.stringify([{ ...message, state: "queued" }]));
   fakeServer.refuse("POST /quotes/quote-1/cancel", 503, "unavailable", "Unavailable.");
   await storeAccountJson("submissions", JSON.stringify(submissions));
   await AsyncStorage.setItem(`navo:queries:${TOKENS.accountId}`, json);
@@ -37,6 +40,7 @@ it.each([
 
   expect(await screen.findByRole("button", HOME_BUTTON)).toBeOnTheScreen();
   expect(storedSubmissions.get()).toEqual(submissions);
+  expect(storedOutbox.get()).toMatchObject([message]);
 });
 
 it("recovers from a render error", async () => {
