@@ -13,8 +13,7 @@ import { ScrollScreen } from "@/components/Screen";
 import { Column } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useEnvironment } from "@/context/environment";
-
-import { openLink } from "./openLink";
+import { openLink } from "@/utils/links";
 
 export function AboutScreen(): ReactElement {
   const { t } = useTranslation();

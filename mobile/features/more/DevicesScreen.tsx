@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import Smartphone from "lucide-react-native/icons/smartphone";
 import UserRoundX from "lucide-react-native/icons/user-round-x";
-import type { ReactElement } from "react";
+import type { PropsWithChildren, ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { signOutDevice, signOutOtherDevices, useListDevices } from "@/api/generated/endpoints";
@@ -19,11 +19,10 @@ import { SectionHeader } from "@/components/SectionHeader";
 import { ListSkeleton } from "@/components/Skeleton";
 import { Text } from "@/components/Text";
 import { TextLink } from "@/components/TextLink";
-import { SecurityOptions } from "@/features/security/SecurityOptions";
 import { useConfirmedRequest } from "@/hooks/useConfirmedRequest";
 import { formatDay, formatTime } from "@/utils/dates";
 
-export function DevicesScreen(): ReactElement {
+export function DevicesScreen({ children }: PropsWithChildren): ReactElement {
   const { t } = useTranslation();
   const devices = useListDevices({ query: { staleTime: 0 } });
   // Null stands for every other device.
@@ -55,7 +54,7 @@ export function DevicesScreen(): ReactElement {
   return (
     <ScrollScreen header={<Header title={t("more.security")} />} onRefresh={devices.refetch}>
       <CachedDataNotice query={devices} />
-      <SecurityOptions />
+      {children}
       <SectionHeader title={t("more.devices")} />
       <QueryView query={devices} skeleton={<ListSkeleton rowCount={2} />}>
         {({ items }) => (

@@ -25,8 +25,8 @@ import { QueryView } from "@/components/QueryView";
 import { ScrollScreen } from "@/components/Screen";
 import { Text } from "@/components/Text";
 import { StateView } from "@/components/StateView";
+import { WaitNotice } from "@/components/WaitNotice";
 import { NewPinEntry } from "@/features/payment/PinEntry";
-import { WaitNotice } from "@/features/security/WaitNotice";
 import { goBack } from "@/utils/navigation";
 import { showSuccessToast } from "@/utils/toasts";
 

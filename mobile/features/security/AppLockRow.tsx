@@ -6,12 +6,11 @@ import { Switch } from "react-native";
 
 import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/ListRow";
+import { storedIsAppLockEnabled } from "@/hooks/useAppLock";
 import { useServices } from "@/context/environment";
 import { useColors } from "@/hooks/useColors";
 import { useStoredValue } from "@/hooks/useStoredValue";
 import { showErrorToast } from "@/utils/toasts";
-
-import { storedIsAppLockEnabled } from "./appLock";
 
 export function AppLockRow(): ReactElement {
   const { t } = useTranslation();

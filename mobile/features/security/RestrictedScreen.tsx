@@ -20,6 +20,7 @@ import { SectionHeader } from "@/components/SectionHeader";
 import { Sheet } from "@/components/Sheet";
 import { Column, Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
+import { WaitNotice } from "@/components/WaitNotice";
 import { signOut } from "@/context/session";
 import { PackageCard } from "@/features/lines/PackageCard";
 import { PACKAGE_TYPES } from "@/features/lines/packages";
@@ -27,7 +28,6 @@ import { PinEntry } from "@/features/payment/PinEntry";
 import { useSheet } from "@/hooks/useSheet";
 
 import { endRestriction, useRestriction } from "./useRestriction";
-import { WaitNotice } from "./WaitNotice";
 
 function RestrictionCard({ restrictedUntil, hasPin }: Restriction): ReactElement {
   const { t } = useTranslation();

@@ -2,13 +2,12 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { AppState, type AppStateStatus } from "react-native";
 
 import { useAccess } from "@/api/access";
+import { storedIsAppLockEnabled } from "@/hooks/useAppLock";
 import { createHome, getFutureTime, MSISDN } from "@/test/factories";
 import { fakeServer, HttpError } from "@/test/fakeServer";
 import { createFakeServices } from "@/test/fakeServices";
 import { fillField, press, renderApp } from "@/test/renderApp";
 import { storeAccountJson } from "@/test/storage";
-
-import { storedIsAppLockEnabled } from "./appLock";
 
 const EMPTY_ACCOUNT = { balance: "0.00", cashbackBalance: "0.00", hasPendingTransactions: false };
 

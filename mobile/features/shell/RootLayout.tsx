@@ -15,8 +15,8 @@ import { queryClient } from "@/api/queryClient";
 import { Toasts } from "@/components/Toasts";
 import { useEnvironment } from "@/context/environment";
 import { restoreSession, useSession } from "@/context/session";
-import { AppCover } from "@/features/security/AppCover";
 
+import { AppCover } from "./AppCover";
 import { AppStack } from "./AppStack";
 import { useConnectivityMonitor } from "./useConnectivityMonitor";
 

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Header } from "@/components/Header";
 import { ScrollScreen } from "@/components/Screen";
 import { StateView } from "@/components/StateView";
-import { openLink } from "@/features/more/openLink";
+import { openLink } from "@/utils/links";
 
 export function UpdateScreen({ storeUrl }: { storeUrl: string | undefined }): ReactElement {
   const { t } = useTranslation();

@@ -2,9 +2,9 @@ import { type PropsWithChildren, type ReactElement, useEffect } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 
 import { useAccess } from "@/api/access";
+import { useAppLock } from "@/hooks/useAppLock";
 import { useServices } from "@/context/environment";
 
-import { useAppLock } from "./appLock";
 import { AppLockScreen } from "./AppLockScreen";
 import { UpdateScreen } from "./UpdateScreen";
 

@@ -2,8 +2,9 @@ import { useEffect, useState } from "react";
 import { AppState } from "react-native";
 import { z } from "zod";
 
-import { useStoredValue } from "@/hooks/useStoredValue";
 import { defineStoredValue } from "@/utils/storage";
+
+import { useStoredValue } from "./useStoredValue";
 
 // Long enough to read a code in the SMS app and come back.
 const LOCK_DELAY_MS = 60_000;
