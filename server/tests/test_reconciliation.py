@@ -99,3 +99,10 @@ def test_reconciled_payment_notifies_the_user(app, clock, funded_user):
     with app.app_context():
         routes = db.session.scalars(select(Notification.route)).all()
     assert routes == [f"/transactions/{transaction['id']}"]
+
+
+def test_client_error_outside_the_contract_is_not_a_refusal(funded_user, monkeypatch, settings):
+    quote = create_quote(funded_user, "40")
+    monkeypatch.setattr(settings, "billers_url", f"{settings.billers_url}/misrouted")
+
+    assert submit_quote(funded_user, quote).json["status"] == "pending"

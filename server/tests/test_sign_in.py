@@ -165,3 +165,13 @@ def test_new_holder_of_a_number_gets_a_new_account(app, user):
 
     assert sign_in(app, user.msisdn).account_id != user.account_id
     assert user.get("/home").status_code == 401
+
+
+def test_successful_sign_in_resets_the_attempt_count(client, clock):
+    request_otp(client)
+    submit_wrong_otps(client, 4)
+    verify_otp(client, read_otp(MSISDN))
+    clock.shift(timedelta(seconds=61))
+    request_otp(client)
+
+    assert submit_wrong_otps(client, 1)[0].json["details"] == {"attemptsLeft": 4}
