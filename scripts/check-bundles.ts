@@ -5,7 +5,7 @@ import path from "node:path";
 
 const STAND_IN_PATTERN = /mobile\/(dev|test)\/|\.test\.tsx?$/;
 // Bytecode plus assets, slightly above the sizes in docs/performance-app.md.
-const MAX_BYTES_BY_PLATFORM = { android: 8_400_000, ios: 8_400_000 };
+const MAX_BYTES_BY_PLATFORM = { android: 7_650_000, ios: 6_450_000 };
 
 function exportBundle(platform: string): string[] {
   const outputDirectory = path.resolve("mobile/dist", platform);

@@ -1,6 +1,3 @@
-import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
-import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
-import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
 import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { useFonts } from "expo-font";
@@ -13,6 +10,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 
 import { queryClient } from "@/api/queryClient";
 import { Toasts } from "@/components/Toasts";
+import { FONT_ASSETS } from "@/constants/fonts";
 import { useEnvironment } from "@/context/environment";
 import { restoreSession, useSession } from "@/context/session";
 
@@ -25,11 +23,7 @@ void SplashScreen.preventAutoHideAsync();
 /** True once the fonts and everything that the last launch stored are loaded. */
 function useIsLaunched(): boolean {
   const environment = useEnvironment();
-  const [areFontsLoaded, fontError] = useFonts({
-    Inter_400Regular,
-    Inter_600SemiBold,
-    Inter_700Bold,
-  });
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const [isSessionRestored, setIsSessionRestored] = useState(false);
   useEffect(() => {
     void restoreSession(environment).finally(() => setIsSessionRestored(true));
