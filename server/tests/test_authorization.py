@@ -161,6 +161,15 @@ def test_operator_routes_refuse_a_replay(app, client):
     assert codes == {"signature_replayed"}
 
 
+def test_operator_routes_refuse_a_signature_older_than_five_minutes(client, clock):
+    headers = build_signature_header("GET", "/operator/chat/threads", b"")
+    clock.shift(301)
+
+    response = client.get("/operator/chat/threads", headers=headers)
+
+    assert get_error_code(response) == "signature_expired"
+
+
 def test_socket_refuses_a_missing_or_revoked_token(user, connect_socket):
     user.post("/auth/sign-out")
 
