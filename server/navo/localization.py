@@ -19,7 +19,7 @@ def get_language() -> str:
     return str(get_locale())
 
 
-def localize(text: LocalizedText) -> str:
+def localize_text(text: LocalizedText) -> str:
     return text.get(get_language(), text[DEFAULT_LANGUAGE])
 
 

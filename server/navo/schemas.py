@@ -9,7 +9,7 @@ from marshmallow import Schema, fields, validate
 
 from navo.database import LocalizedText
 from navo.errors import ApiError
-from navo.localization import localize
+from navo.localization import localize_text
 from navo.msisdn import parse_msisdn
 
 AMOUNT_PATTERN = re.compile(r"[0-9]{1,9}(\.[0-9]{1,2})?")
@@ -79,7 +79,7 @@ class LocalizedTextField(fields.Field[LocalizedText]):
     """Text stored in every language, dumped in the language of the request."""
 
     def _serialize(self, value: LocalizedText | None, *_args: Any, **_kwargs: Any) -> str | None:
-        return None if value is None else localize(value)
+        return None if value is None else localize_text(value)
 
 
 class ErrorBodySchema(ApiSchema):

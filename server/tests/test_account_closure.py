@@ -12,7 +12,7 @@ from tests.support.users import (
     WALLET,
     create_quote,
     fund_wallet,
-    pay,
+    make_payment,
     send_operator_request,
     sign_in,
     submit_quote,
@@ -37,7 +37,7 @@ def build_transfer_destination(recipient):
 
 
 def top_up_own_phone(user, amount):
-    return pay(user, amount, WALLET, {"type": "phone_balance", "msisdn": user.msisdn})
+    return make_payment(user, amount, WALLET, {"type": "phone_balance", "msisdn": user.msisdn})
 
 
 def test_refused_while_money_remains(funded_user):

@@ -13,7 +13,7 @@ from navo.database import db
 from navo.notifications.models import Notification
 from tests.support.calls import (
     accept_call,
-    dial,
+    dial_user,
     end_call,
     list_directions,
     list_logs,
@@ -148,7 +148,7 @@ def test_callee_in_call_is_busy(active_call, third_party, other_user):
 
 
 def test_caller_in_call_cannot_start_another(active_call, caller, other_user):
-    assert dial(caller, other_user)["error"]["code"] == "call_in_progress"
+    assert dial_user(caller, other_user)["error"]["code"] == "call_in_progress"
 
 
 def test_simultaneous_calls_both_end(caller, callee, user, other_user):
@@ -235,11 +235,11 @@ def test_start_is_rate_limited(monkeypatch, caller, other_user):
     monkeypatch.setattr(dialing, "MAX_HOURLY_CALL_COUNT", 1)
     end_call(caller, start_call(caller, other_user))
 
-    assert dial(caller, other_user)["error"]["code"] == "rate_limited"
+    assert dial_user(caller, other_user)["error"]["code"] == "rate_limited"
 
 
 def test_turn_credential_is_signed_and_expires(settings, caller, other_user):
-    [server] = dial(caller, other_user)["data"]["iceServers"]
+    [server] = dial_user(caller, other_user)["data"]["iceServers"]
 
     digest = hmac.digest(settings.turn_secret.encode(), server["username"].encode(), "sha1")
     assert base64.b64decode(server["credential"]) == digest

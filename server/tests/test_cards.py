@@ -20,7 +20,7 @@ from tests.support.cards import (
     create_card_source,
     request_card_token,
 )
-from tests.support.users import create_quote, create_wrong_otp, pay, request_quote
+from tests.support.users import create_quote, create_wrong_otp, make_payment, request_quote
 
 
 @pytest.mark.parametrize(
@@ -77,7 +77,7 @@ def test_adding_a_card_again_replaces_it(user):
 def test_unsaved_card_pays_only_for_a_short_time(clock, user):
     source = build_card_endpoint(add_card(user, should_save=False))
     assert user.get("/cards").json == []
-    assert pay(user, "10", source)["status"] == "success"
+    assert make_payment(user, "10", source)["status"] == "success"
 
     clock.shift(timedelta(minutes=31))
 

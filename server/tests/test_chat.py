@@ -12,7 +12,7 @@ from tests.support.chat import list_texts, list_waiting_threads, post_reply, sen
 from tests.support.concurrency import run_concurrently, wait_until
 from tests.support.schedules import list_notification_bodies
 from tests.support.sockets import SocketClient
-from tests.support.users import pay, send_operator_request, sign_in
+from tests.support.users import make_payment, send_operator_request, sign_in
 
 
 @pytest.fixture
@@ -103,7 +103,7 @@ def test_flood_is_refused(socket, user):
 
 
 def test_message_carries_its_transaction(socket, funded_user):
-    transaction = pay(funded_user, "40")
+    transaction = make_payment(funded_user, "40")
 
     send_message(socket, funded_user, "", transactionId=transaction["id"])
 
@@ -113,7 +113,9 @@ def test_message_carries_its_transaction(socket, funded_user):
 def test_transaction_of_another_account_cannot_be_attached(connect_socket, funded_user, other_user):
     other_socket = connect_socket(other_user.access_token)
 
-    result = send_message(other_socket, other_user, "", transactionId=pay(funded_user, "40")["id"])
+    result = send_message(
+        other_socket, other_user, "", transactionId=make_payment(funded_user, "40")["id"]
+    )
 
     assert result["error"]["code"] == "not_found"
 

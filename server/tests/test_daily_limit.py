@@ -7,7 +7,7 @@ from dev.simulator.faults import set_fault
 from tests.support.concurrency import run_concurrently
 from tests.support.schedules import create_schedule, get_schedule, run_scheduler
 from tests.support.security import get_error_code
-from tests.support.users import create_quote, get_wallet_balance, pay, submit_quote
+from tests.support.users import create_quote, get_wallet_balance, make_payment, submit_quote
 
 
 @pytest.fixture(autouse=True)
@@ -33,7 +33,7 @@ def test_failed_amount_does_not_count(funded_user):
     submit_quote(funded_user, quote)
     set_fault("billers", "none")
 
-    assert pay(funded_user, "20")["status"] == "success"
+    assert make_payment(funded_user, "20")["status"] == "success"
 
 
 def test_limit_holds_under_concurrent_requests(funded_user):
@@ -45,7 +45,7 @@ def test_limit_holds_under_concurrent_requests(funded_user):
 
 
 def test_limit_starts_again_on_the_next_day(clock, funded_user):
-    pay(funded_user, "30")
+    make_payment(funded_user, "30")
 
     clock.shift(timedelta(days=1))
 

@@ -3,7 +3,14 @@ import pytest
 from dev.simulator.faults import set_fault
 from tests.support.cards import build_fine_destination, create_card_source
 from tests.support.concurrency import run_concurrently
-from tests.support.users import WALLET, create_quote, fund_wallet, pay, request_quote, submit_quote
+from tests.support.users import (
+    WALLET,
+    create_quote,
+    fund_wallet,
+    make_payment,
+    request_quote,
+    submit_quote,
+)
 
 
 def list_statuses(user):
@@ -31,14 +38,14 @@ def test_search_rejects_an_incomplete_plate(user):
 
 
 def test_paid_fine_leaves_the_list(funded_user):
-    pay(funded_user, "75", WALLET, build_fine_destination())
+    make_payment(funded_user, "75", WALLET, build_fine_destination())
 
     assert "01" not in list_statuses(funded_user)
 
 
 def test_pending_fine_cannot_be_paid_from_another_account(funded_user, other_user):
     set_fault("billers", "server_error", path_suffix="/payments")
-    pay(funded_user, "75", WALLET, build_fine_destination())
+    make_payment(funded_user, "75", WALLET, build_fine_destination())
 
     response = request_quote(other_user, "75", WALLET, build_fine_destination())
 
@@ -65,7 +72,7 @@ def test_fine_is_paid_only_in_full(user):
 
 
 def test_fine_may_exceed_the_default_limit(user):
-    transaction = pay(user, "12000", create_card_source(user), build_fine_destination(4))
+    transaction = make_payment(user, "12000", create_card_source(user), build_fine_destination(4))
 
     assert transaction["status"] == "success"
 

@@ -15,7 +15,7 @@ from tests.support.users import (
     WALLET,
     build_provider_destination,
     fund_wallet,
-    pay,
+    make_payment,
 )
 
 INTERNET = build_provider_destination("550214", "home-internet")
@@ -52,8 +52,8 @@ def insert_transactions(app, user, rows):
 
 
 def test_category_filters_the_list_and_not_the_totals(funded_user):
-    pay(funded_user, "40")
-    pay(funded_user, "30", WALLET, INTERNET)
+    make_payment(funded_user, "40")
+    make_payment(funded_user, "30", WALLET, INTERNET)
 
     assert list_names(funded_user, category="internet") == ["Home internet"]
     assert get_totals(funded_user, category="internet") == {
@@ -63,7 +63,7 @@ def test_category_filters_the_list_and_not_the_totals(funded_user):
 
 
 def test_totals_leave_out_moves_between_own_balances(funded_user):
-    pay(funded_user, "10", WALLET, {**PHONE_BALANCE, "msisdn": funded_user.msisdn})
+    make_payment(funded_user, "10", WALLET, {**PHONE_BALANCE, "msisdn": funded_user.msisdn})
 
     assert get_totals(funded_user) == {}
 
@@ -72,7 +72,7 @@ def test_payment_at_half_past_midnight_belongs_to_the_new_month(clock, funded_us
     year = get_current_time().year + 1
     with funded_user.app.app_context():
         created_at = datetime(year, 3, 1, 0, 30, tzinfo=TIME_ZONE)
-        transaction_id = pay(funded_user, "40")["id"]
+        transaction_id = make_payment(funded_user, "40")["id"]
         db.session.execute(
             update(Transaction).filter_by(id=transaction_id).values(created_at=created_at)
         )
@@ -138,8 +138,8 @@ def test_new_rows_neither_skip_nor_repeat_one_on_the_next_page(app, user):
     "search", ["electr", " БАРК ", "Электричество", "1042 7788", "40", "41,00"]
 )
 def test_search_finds_a_payment_of_an_earlier_month(clock, funded_user, search):
-    pay(funded_user, "40")
-    pay(funded_user, "30", WALLET, INTERNET)
+    make_payment(funded_user, "40")
+    make_payment(funded_user, "30", WALLET, INTERNET)
     clock.shift(timedelta(days=45))
 
     assert list_names(funded_user, search=search) == ["Electricity"]
@@ -147,7 +147,7 @@ def test_search_finds_a_payment_of_an_earlier_month(clock, funded_user, search):
 
 @pytest.mark.parametrize("search", ["%", "_", "-", "' OR 1=1"])
 def test_search_treats_wildcards_as_text(funded_user, search):
-    pay(funded_user, "40")
+    make_payment(funded_user, "40")
 
     assert list_names(funded_user, search=search) == []
 
@@ -168,9 +168,9 @@ def test_history_holds_no_other_account(funded_user, other_user):
 
 
 def test_cashback_moves_to_the_wallet_and_is_listed(funded_user):
-    pay(funded_user, "40")
+    make_payment(funded_user, "40")
 
-    transfer = pay(funded_user, "0.40", {"type": "cashback"}, WALLET)
+    transfer = make_payment(funded_user, "0.40", {"type": "cashback"}, WALLET)
 
     kinds = [item["kind"] for item in funded_user.get("/history/cashback").json["items"]]
     assert (transfer["walletBalanceAfter"], kinds) == ("59.40", ["cashback", "payment"])

@@ -9,7 +9,7 @@ from navo.jobs import BULK_QUEUE
 from navo.metrics import StateCollector
 from navo.schedules.tasks import MAX_QUEUED_TASKS
 from tests.support.schedules import create_schedule, get_schedule, run_scheduler
-from tests.support.users import pay, request_quote
+from tests.support.users import make_payment, request_quote
 
 
 def read_gauges(app):
@@ -50,7 +50,7 @@ def test_gateway_error_is_counted(user):
 def test_age_of_the_oldest_pending_transaction(app, clock, funded_user):
     assert read_gauges(app)["navo_oldest_pending_transaction_age_seconds"] == 0
     set_fault("billers", "server_error", path_suffix="/payments")
-    pay(funded_user, "10")
+    make_payment(funded_user, "10")
     clock.shift(timedelta(hours=1))
     age = read_gauges(app)["navo_oldest_pending_transaction_age_seconds"]
     assert age == pytest.approx(3600, abs=30)

@@ -92,7 +92,7 @@ class MoneyMachine(RuleBasedStateMachine):
         failing_gateways=st.sets(st.sampled_from(GATEWAYS)),
         mode=st.sampled_from(FAULT_MODES),
     )
-    def pay(self, route, amount, failing_gateways, mode):
+    def make_payment(self, route, amount, failing_gateways, mode):
         self.clear_faults()
         response = request_quote(self.user, amount, *(self.endpoints[name] for name in route))
         for gateway in failing_gateways:

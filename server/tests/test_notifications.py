@@ -21,7 +21,7 @@ CONTENT = {
 }
 
 
-def notify(user, count=1):
+def add_notifications(user, count=1):
     with user.app.app_context():
         for _ in range(count):
             add_notification(user.account_id, "test", **CONTENT)
@@ -36,7 +36,7 @@ def list_inbox(user):
 def test_notification_is_pushed_with_its_route(app, platform):
     user = sign_in(app, "+992935550101", platform=platform)
     token = register_push_token(user)
-    notify(user)
+    add_notifications(user)
 
     send_notifications.delay()
 
@@ -46,7 +46,7 @@ def test_notification_is_pushed_with_its_route(app, platform):
 def test_push_uses_the_language_of_the_account(user):
     token = register_push_token(user)
     user.send("PATCH", "/profile", json={"language": "tg"})
-    notify(user)
+    add_notifications(user)
 
     send_notifications.delay()
 
@@ -55,7 +55,7 @@ def test_push_uses_the_language_of_the_account(user):
 
 def test_concurrent_workers_push_each_notification_once(user):
     token = register_push_token(user)
-    notify(user, count=250)
+    add_notifications(user, count=250)
 
     run_concurrently(lambda _: send_notifications(), range(4))
 
@@ -64,7 +64,7 @@ def test_concurrent_workers_push_each_notification_once(user):
 
 def test_push_is_retried_after_a_gateway_outage(clock, user):
     token = register_push_token(user)
-    notify(user)
+    add_notifications(user)
     set_fault("push", "server_error")
     send_notifications.delay()
     set_fault("push", "none")
@@ -79,7 +79,7 @@ def test_socket_event_is_emitted_while_the_push_gateway_is_down(connect_socket, 
     register_push_token(user)
     socket = connect_socket(user.access_token)
     set_fault("push", "server_error")
-    notify(user)
+    add_notifications(user)
 
     send_notifications.delay()
 
@@ -88,7 +88,7 @@ def test_socket_event_is_emitted_while_the_push_gateway_is_down(connect_socket, 
 
 def test_invalid_token_is_dropped(app, user):
     register_push_token(user, "invalid-token")
-    notify(user)
+    add_notifications(user)
 
     send_notifications.delay()
 
@@ -99,7 +99,7 @@ def test_invalid_token_is_dropped(app, user):
 def test_push_token_ends_with_its_session(user):
     token = register_push_token(user)
     user.post("/auth/sign-out")
-    notify(user)
+    add_notifications(user)
 
     send_notifications.delay()
 
@@ -109,7 +109,7 @@ def test_push_token_ends_with_its_session(user):
 def test_push_token_belongs_to_the_last_account_that_registered_it(user, other_user):
     token = register_push_token(user)
     register_push_token(other_user, token)
-    notify(user)
+    add_notifications(user)
 
     send_notifications.delay()
 
@@ -126,14 +126,14 @@ def test_immediate_push_leaves_no_inbox_row(app, user):
 
 
 def test_inbox_holds_only_the_notifications_of_its_account(user, other_user):
-    notify(user)
+    add_notifications(user)
 
     assert (len(list_inbox(user)), list_inbox(other_user)) == (1, [])
 
 
 @pytest.mark.parametrize(("is_single", "expected_unread_count"), [(True, 1), (False, 0)])
 def test_reading_lowers_the_unread_count(user, is_single, expected_unread_count):
-    notify(user, count=2)
+    add_notifications(user, count=2)
 
     body = {"notificationId": list_inbox(user)[0]["id"]} if is_single else {}
     user.post("/notifications/read", body)
@@ -142,7 +142,7 @@ def test_reading_lowers_the_unread_count(user, is_single, expected_unread_count)
 
 
 def test_another_account_cannot_mark_a_notification_read(user, other_user):
-    notify(user)
+    add_notifications(user)
 
     other_user.post("/notifications/read", {"notificationId": list_inbox(user)[0]["id"]})
 

@@ -16,13 +16,13 @@ from tests.support.users import (
     build_provider_destination,
     create_quote,
     get_wallet_balance,
-    pay,
+    make_payment,
     submit_quote,
 )
 
 
 def test_payment_debits_amount_and_fee(app, funded_user):
-    transaction = pay(funded_user, "40")
+    transaction = make_payment(funded_user, "40")
 
     assert (transaction["status"], transaction["walletBalanceAfter"]) == ("success", "59.00")
     assert get_wallet_balance(funded_user) == "59.00"
@@ -30,13 +30,13 @@ def test_payment_debits_amount_and_fee(app, funded_user):
 
 
 def test_payment_credits_cashback_to_its_own_balance(funded_user):
-    pay(funded_user, "40")
+    make_payment(funded_user, "40")
 
     assert funded_user.get("/home").json["wallet"]["cashbackBalance"] == "0.40"
 
 
 def test_payment_appears_in_history(funded_user):
-    transaction = pay(funded_user, "40")
+    transaction = make_payment(funded_user, "40")
 
     assert funded_user.get("/history").json["items"][0] == transaction
 
@@ -44,14 +44,14 @@ def test_payment_appears_in_history(funded_user):
 def test_payment_emits_a_socket_event(connect_socket, funded_user):
     socket = connect_socket(funded_user.access_token)
 
-    transaction = pay(funded_user, "40")
+    transaction = make_payment(funded_user, "40")
 
     expected_payload = {"id": transaction["id"], "status": "success"}
     assert socket.wait_for_event("transaction:updated") == expected_payload
 
 
 def test_top_up_credits_the_phone_balance(app, funded_user):
-    pay(funded_user, "30", WALLET, {**PHONE_BALANCE, "msisdn": funded_user.msisdn})
+    make_payment(funded_user, "30", WALLET, {**PHONE_BALANCE, "msisdn": funded_user.msisdn})
 
     home = funded_user.get("/home").json
     assert (home["line"]["phoneBalance"], home["wallet"]["balance"]) == ("430.00", "70.00")
@@ -59,7 +59,7 @@ def test_top_up_credits_the_phone_balance(app, funded_user):
 
 
 def test_phone_balance_never_goes_below_zero(user):
-    transaction = pay(user, "500.01", PHONE_BALANCE, WALLET)
+    transaction = make_payment(user, "500.01", PHONE_BALANCE, WALLET)
 
     assert transaction["status"] == "failed"
     assert (get_subscriber(user.msisdn).balance, get_wallet_balance(user)) == (500, "0.00")
@@ -73,7 +73,7 @@ def test_short_funds_are_refused_without_a_transaction(funded_user):
 
 
 def test_refusal_returns_the_money(app, funded_user):
-    transaction = pay(funded_user, "40", WALLET, build_provider_destination("10429999"))
+    transaction = make_payment(funded_user, "40", WALLET, build_provider_destination("10429999"))
 
     assert transaction["failureReason"] == "The account is closed. Your money was returned."
     assert get_wallet_balance(funded_user) == "100.00"
@@ -145,7 +145,7 @@ def test_quote_of_another_account_is_not_found(funded_user, other_user):
 
 
 def test_transaction_of_another_account_is_not_found(funded_user, other_user):
-    assert other_user.get(f"/payments/{pay(funded_user, '9')['id']}").status_code == 404
+    assert other_user.get(f"/payments/{make_payment(funded_user, '9')['id']}").status_code == 404
 
 
 def test_ledger_entries_cannot_be_deleted(app, funded_user):

@@ -8,7 +8,7 @@ from dev.simulator.mail import list_mail, start_smtp_server
 from dev.simulator.push import list_push_messages
 from navo.notifications.tasks import send_notifications
 from tests.support.notifications import list_notification_types, register_push_token
-from tests.support.users import build_provider_destination, pay, sign_in
+from tests.support.users import build_provider_destination, make_payment, sign_in
 
 EMAIL = "farid@example.com"
 
@@ -89,7 +89,7 @@ def test_mail_outage_is_named(user):
 
 def test_receipt_is_mailed_in_the_language_of_the_user(funded_user):
     confirm_email(funded_user)
-    transaction = pay(funded_user, "40")
+    transaction = make_payment(funded_user, "40")
 
     request_receipt(funded_user, transaction, headers={"Accept-Language": "ru"})
 
@@ -102,11 +102,16 @@ def test_receipt_is_not_mailed_to_a_removed_address(funded_user):
     confirm_email(funded_user)
     funded_user.send("DELETE", "/profile/email")
 
-    assert request_receipt(funded_user, pay(funded_user, "40")).json["code"] == "email_missing"
+    assert (
+        request_receipt(funded_user, make_payment(funded_user, "40")).json["code"]
+        == "email_missing"
+    )
 
 
 def test_failed_payment_has_no_receipt(funded_user):
-    transaction = pay(funded_user, "40", destination=build_provider_destination("10429999"))
+    transaction = make_payment(
+        funded_user, "40", destination=build_provider_destination("10429999")
+    )
 
     assert request_receipt(funded_user, transaction).json["code"] == "receipt_unavailable"
 
@@ -114,7 +119,7 @@ def test_failed_payment_has_no_receipt(funded_user):
 def test_receipt_of_another_account_is_not_found(funded_user, other_user):
     confirm_email(other_user)
 
-    assert request_receipt(other_user, pay(funded_user, "40")).status_code == 404
+    assert request_receipt(other_user, make_payment(funded_user, "40")).status_code == 404
 
 
 def test_devices_list_the_current_one_first(user, second_device, other_user):

@@ -17,7 +17,7 @@ from tests.support.schedules import create_schedule, run_scheduler
 from tests.support.users import (
     build_provider_destination,
     create_quote,
-    pay,
+    make_payment,
     send_operator_request,
     sign_in,
 )
@@ -30,7 +30,7 @@ def build_msisdn(index):
 
 
 def add_payment(user, index):
-    pay(user, "10", destination=build_provider_destination(f"1042778{index}"))
+    make_payment(user, "10", destination=build_provider_destination(f"1042778{index}"))
 
 
 def add_schedule(user, index):

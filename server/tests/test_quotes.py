@@ -5,7 +5,7 @@ from tests.support.users import (
     WALLET,
     build_provider_destination,
     create_quote,
-    pay,
+    make_payment,
     request_quote,
 )
 
@@ -76,7 +76,7 @@ def test_quote_refuses_a_phone_balance_other_than_the_primary(user, other_user):
 
 @pytest.mark.parametrize(("amount", "is_duplicate"), [("40", True), ("41", False)])
 def test_quote_flags_a_recent_equal_payment(funded_user, amount, is_duplicate):
-    pay(funded_user, "40")
+    make_payment(funded_user, "40")
 
     assert (create_quote(funded_user, amount)["duplicatePaidAt"] is not None) == is_duplicate
 

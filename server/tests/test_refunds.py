@@ -12,7 +12,7 @@ from tests.support.users import (
     WALLET,
     get_transaction_status,
     get_wallet_balance,
-    pay,
+    make_payment,
     send_operator_request,
 )
 
@@ -36,7 +36,7 @@ def get_balances(user):
 
 
 def test_refund_returns_amount_and_fee_and_takes_back_cashback_once(app, funded_user):
-    transaction = pay(funded_user, "40")
+    transaction = make_payment(funded_user, "40")
 
     responses = run_concurrently(lambda _: refund_transaction(app, transaction), range(5))
 
@@ -46,8 +46,8 @@ def test_refund_returns_amount_and_fee_and_takes_back_cashback_once(app, funded_
 
 
 def test_spent_cashback_comes_out_of_the_refund(app, funded_user):
-    transaction = pay(funded_user, "40")
-    pay(funded_user, "0.30", {"type": "cashback"}, WALLET)
+    transaction = make_payment(funded_user, "40")
+    make_payment(funded_user, "0.30", {"type": "cashback"}, WALLET)
 
     refund_transaction(app, transaction)
 
@@ -58,7 +58,7 @@ def test_spent_cashback_comes_out_of_the_refund(app, funded_user):
 
 @pytest.mark.parametrize("mode", ["none", "drop_response", "server_error"])
 def test_refund_reaches_the_card_once(app, clock, user, mode):
-    transaction = pay(user, "40", create_card_source(user))
+    transaction = make_payment(user, "40", create_card_source(user))
     set_fault("cards", mode)
     refund_transaction(app, transaction)
     set_fault("cards", "none")
@@ -71,7 +71,7 @@ def test_refund_reaches_the_card_once(app, clock, user, mode):
 
 
 def test_refund_that_the_card_refuses_credits_the_wallet(app, user):
-    transaction = pay(user, "40", create_card_source(user))
+    transaction = make_payment(user, "40", create_card_source(user))
     set_fault("cards", "client_error")
 
     assert refund_transaction(app, transaction).json["status"] == "reversed"
@@ -79,25 +79,25 @@ def test_refund_that_the_card_refuses_credits_the_wallet(app, user):
 
 
 def test_refunded_fine_can_be_paid_again(app, funded_user):
-    refund_transaction(app, pay(funded_user, "75", WALLET, build_fine_destination()))
+    refund_transaction(app, make_payment(funded_user, "75", WALLET, build_fine_destination()))
 
-    assert pay(funded_user, "75", WALLET, build_fine_destination())["status"] == "success"
+    assert make_payment(funded_user, "75", WALLET, build_fine_destination())["status"] == "success"
 
 
 def test_refund_of_a_pending_transaction_must_be_sent_again(app, funded_user):
     set_fault("billers", "drop_response", path_suffix="/payments")
 
-    assert send_webhook(app, pay(funded_user, "40")).json["code"] == "transaction_pending"
+    assert send_webhook(app, make_payment(funded_user, "40")).json["code"] == "transaction_pending"
 
 
 def test_move_to_the_wallet_is_not_refundable(app, user):
-    transaction = pay(user, "40", PHONE_BALANCE, WALLET)
+    transaction = make_payment(user, "40", PHONE_BALANCE, WALLET)
 
     assert send_webhook(app, transaction).json["code"] == "not_refundable"
 
 
 def test_unsigned_webhook_is_rejected(client, funded_user):
-    transaction = pay(funded_user, "40")
+    transaction = make_payment(funded_user, "40")
 
     assert client.post("/operator/refunds", json=build_body(transaction)).status_code == 401
     assert get_transaction_status(funded_user, transaction) == "success"

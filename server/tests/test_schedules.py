@@ -25,7 +25,7 @@ from tests.support.users import (
     build_provider_destination,
     fund_wallet,
     get_wallet_balance,
-    pay,
+    make_payment,
     sign_in,
     submit_quote,
 )
@@ -236,7 +236,7 @@ def test_full_bill_pays_what_is_due_up_to_the_maximum(
 def test_full_bill_waits_for_a_pending_payment(clock, funded_user):
     create_schedule(funded_user, mode="full_bill", amount="50")
     set_fault("billers", "server_error", path_suffix="/payments")
-    pay(funded_user, "40")
+    make_payment(funded_user, "40")
 
     run_scheduler(clock, day_offset=2)
 

@@ -37,7 +37,7 @@ export function CallHost({ children }: PropsWithChildren): ReactElement {
   const insets = useSafeAreaInsets();
   const screenInsets = useMemo(() => (hasBar ? { ...insets, top: 0 } : insets), [hasBar, insets]);
 
-  useSocketEvent("connect", () => void controller.sync());
+  useSocketEvent("connect", () => void controller.syncCall());
   useSocketEvent<CallSignal>("call:signal", controller.receiveSignal);
   useSocketEvent<Call>("call:updated", (call) => {
     controller.receiveUpdate(call);

@@ -35,7 +35,7 @@ async function receiveSignal(signal: Signal) {
   await advanceTimers();
 }
 
-async function dial() {
+async function dialNumber() {
   controller.dial(PEER);
   await advanceTimers();
 }
@@ -47,7 +47,7 @@ async function acceptCall() {
 }
 
 async function connectCall() {
-  await dial();
+  await dialNumber();
   await receiveUpdate({ status: "active" });
   services.webRtc.setConnectionState("connected");
 }
@@ -80,19 +80,19 @@ describe("an outgoing call", () => {
     "ends when the start is %s",
     async (endReason) => {
       jest.mocked(emitEvent).mockResolvedValue({ call: { ...RINGING_CALL, endReason } });
-      await dial();
+      await dialNumber();
       expectCleanEnd(endReason);
     },
   );
 
   it("ends when it is declined", async () => {
-    await dial();
+    await dialNumber();
     await receiveUpdate({ status: "ended", endReason: "declined" });
     expectCleanEnd("declined");
   });
 
   it("ends after 45 s without an answer", async () => {
-    await dial();
+    await dialNumber();
     await advanceTimers(45_000);
     expectCleanEnd("no_answer");
     expect(listEmitted("call:end")).toMatchObject([{ reason: "no_answer" }]);
@@ -100,7 +100,7 @@ describe("an outgoing call", () => {
 
   it("ends with the message of a failed start", async () => {
     jest.mocked(emitEvent).mockRejectedValue(new ApiError("unreachable", "Can't reach Navo."));
-    await dial();
+    await dialNumber();
     expectCleanEnd("failed");
     expect(getCall().errorMessage).toBe("Can't reach Navo.");
   });
@@ -115,17 +115,17 @@ describe("an outgoing call", () => {
 
   it("rings nobody without the microphone permission", async () => {
     services.webRtc.openMicrophone.mockResolvedValue(null);
-    await dial();
+    await dialNumber();
     expect(getCall().endReason).toBe("microphone_denied");
     expect(listEmitted("call:start")).toEqual([]);
   });
 
   it("learns from sync that it was accepted while the socket was down", async () => {
-    await dial();
+    await dialNumber();
     jest
       .mocked(emitEvent)
       .mockResolvedValue({ ...RINGING_CALL, id: getCall().callId, status: "active" });
-    await controller.sync();
+    await controller.syncCall();
     await advanceTimers();
     expect(listEmitted("call:signal")).toMatchObject([{ type: "offer" }]);
   });

@@ -38,10 +38,10 @@ export interface CallController {
   receiveUpdate(call: Call): void;
   receiveSignal(signal: CallSignal): void;
   /** Catches up with the server after the socket connects. */
-  sync(): Promise<void>;
+  syncCall(): Promise<void>;
 }
 
-/** The server's timeouts and the next `sync` make up for an event that is lost. */
+/** The server's timeouts and the next `syncCall` make up for an event that is lost. */
 function emitBestEffort(event: string, payload: object): void {
   void Promise.allSettled([emitEvent(event, payload)]);
 }
@@ -152,11 +152,11 @@ export function createCallController({ webRtc, callAudio }: Services): CallContr
     } else if (call.endReason) {
       endLocally(call.endReason);
     } else if (call.status === "active" && dispatch("peerAccept")) {
-      media?.negotiate();
+      media?.sendOffer();
     }
   }
 
-  async function sync(): Promise<void> {
+  async function syncCall(): Promise<void> {
     const { status, callId } = getState();
     const hasCall = isCallOpen(status);
     const [result] = await Promise.allSettled([
@@ -167,13 +167,13 @@ export function createCallController({ webRtc, callAudio }: Services): CallContr
     receiveUpdate(result.value);
     // Signals were lost while the socket was down, and the network can be another one.
     const wasNegotiating = status !== "ringing" && result.value.status === "active";
-    if (wasNegotiating && isCurrentCall(callId)) media?.negotiate();
+    if (wasNegotiating && isCurrentCall(callId)) media?.sendOffer();
   }
 
   return {
     store,
     receiveUpdate,
-    sync,
+    syncCall,
     dial(msisdn) {
       const isDialing = dispatch("dial", {
         ...IDLE_CALL,

@@ -6,7 +6,7 @@ from navo.accounts.authentication import get_current_session
 from navo.errors import ApiError
 from navo.gateways.sms import send_sms
 from navo.lines.service import get_primary_line
-from navo.localization import localize
+from navo.localization import localize_text
 from navo.money import format_money
 from navo.otp.models import OtpChallenge, OtpPurpose
 from navo.otp.service import consume_otp, send_otp
@@ -24,7 +24,7 @@ def send_payment_otp(quote: Quote) -> OtpChallenge:
             "%(code)s confirms a payment of %(amount)s to %(merchant)s. Never share it.",
             code=code,
             amount=format_money(quote.total),
-            merchant=localize(quote.counterparty),
+            merchant=localize_text(quote.counterparty),
         )
         send_sms(msisdn, text)
 

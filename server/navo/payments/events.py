@@ -3,7 +3,7 @@
 from flask_babel import gettext
 
 from navo.accounts.sockets import emit_to_account
-from navo.localization import localize
+from navo.localization import localize_text
 from navo.money import format_money
 from navo.notifications.service import add_notification
 from navo.payments.models import Transaction, TransactionStatus
@@ -34,7 +34,7 @@ def add_result_notification(transaction: Transaction) -> None:
         notification_types[transaction.status],
         render_title=lambda: describe_result(transaction.status),
         render_body=lambda: (
-            f"{localize(transaction.counterparty)} · {format_money(transaction.refund_amount)}"
+            f"{localize_text(transaction.counterparty)} · {format_money(transaction.refund_amount)}"
         ),
         route=f"/transactions/{transaction.id}",
     )

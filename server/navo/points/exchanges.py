@@ -13,7 +13,7 @@ from navo.gateways import rewards
 from navo.gateways.client import GatewayRefusedError, GatewayUnavailableError
 from navo.lines.models import Line
 from navo.lines.snapshots import expire_snapshots
-from navo.localization import localize
+from navo.localization import localize_text
 from navo.market import get_current_time
 from navo.notifications.service import add_notification
 from navo.points.models import EntryKind, ExchangeStatus, PointsEntry, PointsExchange
@@ -133,6 +133,6 @@ def add_result_notification(exchange: PointsExchange) -> None:
             if is_successful
             else gettext("Reward not added. Your points are back")
         ),
-        render_body=lambda: localize(exchange.reward_name),
+        render_body=lambda: localize_text(exchange.reward_name),
         route=build_points_route(exchange.msisdn),
     )

@@ -9,7 +9,7 @@ from sqlalchemy.dialects.postgresql import insert
 from navo.database import LocalizedText, db
 from navo.errors import ApiError
 from navo.lines.models import Line
-from navo.localization import localize
+from navo.localization import localize_text
 from navo.notifications.service import add_notification
 from navo.pagination import Cursor, Page, fetch_page
 from navo.points.models import EntryKind, PointsBalance, PointsEntry
@@ -81,7 +81,7 @@ def credit_points(event_id: str, subscriber_id: str, points: int, reason: Locali
             line.account_id,
             "points_earned",
             render_title=lambda: gettext("Points earned"),
-            render_body=lambda: f"+{points} · {localize(reason)}",
+            render_body=lambda: f"+{points} · {localize_text(reason)}",
             route=build_points_route(line.msisdn),
         )
     db.session.commit()

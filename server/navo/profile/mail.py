@@ -8,7 +8,7 @@ from navo.accounts.models import Account
 from navo.database import db, release_connection
 from navo.errors import ApiError
 from navo.gateways.mail import send_mail
-from navo.localization import localize
+from navo.localization import localize_text
 from navo.market import TIME_ZONE
 from navo.money import format_money
 from navo.otp.models import OtpChallenge, OtpPurpose
@@ -46,7 +46,7 @@ def render_receipt(transaction: Transaction) -> str:
     rows = [
         (gettext("Status"), gettext("Refunded") if is_refunded else gettext("Completed")),
         (gettext("Date"), f"{transaction.created_at.astimezone(TIME_ZONE):%d.%m.%Y %H:%M}"),
-        (gettext("Operation"), localize(transaction.counterparty)),
+        (gettext("Operation"), localize_text(transaction.counterparty)),
         (gettext("Number"), transaction.account_number),
         (gettext("Amount"), format_money(transaction.amount)),
         (gettext("Fee"), format_money(transaction.fee)),

@@ -7,7 +7,7 @@ from sqlalchemy import select, update
 from navo.database import JsonObject, db, release_connection
 from navo.errors import ApiError, NotFoundError
 from navo.gateways import billers
-from navo.localization import localize
+from navo.localization import localize_text
 from navo.msisdn import parse_msisdn
 from navo.names import mask_name
 from navo.providers.models import Provider
@@ -50,7 +50,7 @@ def normalize_field_value(field: JsonObject, text: str) -> str:
     if not re.fullmatch(field["regex"], value, re.ASCII):
         message = gettext(
             "%(label)s should look like %(example)s.",
-            label=localize(field["label"]),
+            label=localize_text(field["label"]),
             example=field["example"],
         )
         raise ApiError(422, "field_invalid", message, {"key": field["key"]})

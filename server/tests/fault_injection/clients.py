@@ -77,9 +77,11 @@ class Client:
         self.card = {"type": "card", "cardToken": card["token"]}
         recipient_card = self.post("/card-tokens", {"number": RECIPIENT_CARD_NUMBER}).json()
         self.recipient_card = {"type": "card", "cardToken": recipient_card["token"]}
-        assert self.pay(PHONE_BALANCE, WALLET, "2500"), f"funding refused: msisdn={self.msisdn}"
+        assert self.make_payment(PHONE_BALANCE, WALLET, "2500"), (
+            f"funding refused: msisdn={self.msisdn}"
+        )
 
-    def pay(self, source, destination, amount):
+    def make_payment(self, source, destination, amount):
         """Return the transaction, or None after a refusal."""
         body = {"source": source, "destination": destination, "amount": amount}
         quote = self.post("/quotes", body).json()
@@ -117,6 +119,8 @@ class Client:
             "wallet_transfer": (WALLET, {"type": "recipient_wallet", "msisdn": msisdn}),
             "card_transfer": (WALLET, self.recipient_card),
         }[name]
-        transaction = self.pay(source, destination, f"{self.random.randint(500, 2000) / 100:.2f}")
+        transaction = self.make_payment(
+            source, destination, f"{self.random.randint(500, 2000) / 100:.2f}"
+        )
         if transaction and transaction["status"] == "success" and transaction["providerId"]:
             self.refundable_ids.append(transaction["id"])

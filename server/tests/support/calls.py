@@ -1,13 +1,13 @@
 import uuid
 
 
-def dial(socket, callee):
+def dial_user(socket, callee):
     """Return the acknowledgement of a new call to `callee`."""
     return socket.call("call:start", {"callId": str(uuid.uuid4()), "msisdn": callee.msisdn})
 
 
 def start_call(socket, callee):
-    return dial(socket, callee)["data"]["call"]
+    return dial_user(socket, callee)["data"]["call"]
 
 
 def accept_call(socket, call):

@@ -8,7 +8,7 @@ from tests.support.cards import add_card
 from tests.support.chat import list_waiting_threads, send_message
 from tests.support.lines import link_line
 from tests.support.schedules import create_schedule
-from tests.support.users import create_quote, pay, sign_in
+from tests.support.users import create_quote, make_payment, sign_in
 
 PLATE = "1234AB01"
 
@@ -39,5 +39,5 @@ def create_resources(user, connect_socket):
         "schedule_id": schedule["id"],
         "template_id": schedule["templateId"],
         "thread_id": list_waiting_threads(user.app)[0]["id"],
-        "transaction_id": pay(user, "10")["id"],
+        "transaction_id": make_payment(user, "10")["id"],
     }

@@ -100,14 +100,14 @@ def submit_quote(user, quote, key=None, path="/payments", **body):
     return user.post(path, {"quoteId": quote["id"], **body}, headers=headers)
 
 
-def pay(user, amount, source=WALLET, destination=None):
+def make_payment(user, amount, source=WALLET, destination=None):
     response = submit_quote(user, create_quote(user, amount, source, destination))
     assert response.status_code == 200, response.json
     return response.json
 
 
 def fund_wallet(user, amount):
-    assert pay(user, amount, PHONE_BALANCE, WALLET)["status"] == "success"
+    assert make_payment(user, amount, PHONE_BALANCE, WALLET)["status"] == "success"
 
 
 def get_wallet_balance(user):
