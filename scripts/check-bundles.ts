@@ -4,7 +4,7 @@ import { readdirSync, readFileSync, statSync } from "node:fs";
 import path from "node:path";
 
 const STAND_IN_PATTERN = /mobile\/(dev|test)\/|\.test\.tsx?$/;
-// Bytecode plus assets, slightly above the sizes in docs/performance-app.md.
+// Bytecode plus assets, slightly above the sizes in docs/performance.md.
 const MAX_BYTES_BY_PLATFORM = { android: 7_650_000, ios: 6_450_000 };
 
 function exportBundle(platform: string): string[] {

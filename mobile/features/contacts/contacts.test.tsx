@@ -45,7 +45,7 @@ beforeEach(() => {
   setAppUsers("+992907654321");
 });
 
-it("explains a denied permission and links to Settings", async () => {
+it("acceptance 11, contacts denied: an explanation and a Settings link are shown", async () => {
   await renderContacts("denied");
 
   expect(await screen.findByText("Contacts are turned off")).toBeVisible();
