@@ -25,7 +25,9 @@ async function expectAudio(...pages: Page[]): Promise<void> {
   }
 }
 
-test("acceptance 11, contacts denied: an explanation and a Settings link are shown", async ({ page }) => {
+test("acceptance 11, contacts denied: an explanation and a Settings link are shown", async ({
+  page,
+}) => {
   await signIn(page);
   await openCalls(page, "Contacts");
   page.once("dialog", (dialog) => void dialog.dismiss());
