@@ -16,8 +16,8 @@ import { Column } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { SCREEN_MARGIN } from "@/constants/theme";
 import { storedActiveMsisdn, useHome, usePrimaryHome } from "@/features/lines/useHome";
-import { useRestriction } from "@/features/security/useRestriction";
 import { useIsOnline } from "@/hooks/useIsOnline";
+import { useRestriction } from "@/hooks/useRestriction";
 import { useStoredValue } from "@/hooks/useStoredValue";
 import { formatMsisdn, parseMsisdn } from "@/utils/phoneNumbers";
 

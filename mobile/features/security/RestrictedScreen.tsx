@@ -25,9 +25,8 @@ import { signOut } from "@/context/session";
 import { PackageCard } from "@/features/lines/PackageCard";
 import { PACKAGE_TYPES } from "@/features/lines/packages";
 import { PinEntry } from "@/features/payment/PinEntry";
+import { endRestriction, useRestriction } from "@/hooks/useRestriction";
 import { useSheet } from "@/hooks/useSheet";
-
-import { endRestriction, useRestriction } from "./useRestriction";
 
 function RestrictionCard({ restrictedUntil, hasPin }: Restriction): ReactElement {
   const { t } = useTranslation();

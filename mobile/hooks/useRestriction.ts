@@ -5,7 +5,8 @@ import { storedIsRestricted } from "@/api/access";
 import { useGetRestriction } from "@/api/generated/endpoints";
 import type { Restriction } from "@/api/generated/endpoints.schemas";
 import { queryClient } from "@/api/queryClient";
-import { useStoredValue } from "@/hooks/useStoredValue";
+
+import { useStoredValue } from "./useStoredValue";
 
 const POLL_INTERVAL_MS = 60_000;
 
