@@ -4,7 +4,7 @@ import boldFont from "@/assets/fonts/Inter_700Bold.ttf";
 
 import { FONT_FAMILIES } from "./theme";
 
-/** Subsets of Inter; docs/performance-app.md has the command that builds them. */
+/** Subsets of Inter; docs/performance.md has the command that builds them. */
 export const FONT_ASSETS = {
   [FONT_FAMILIES.regular]: regularFont,
   [FONT_FAMILIES.semibold]: semiboldFont,

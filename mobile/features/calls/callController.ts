@@ -152,7 +152,7 @@ export function createCallController({ webRtc, callAudio }: Services): CallContr
     } else if (call.endReason) {
       endLocally(call.endReason);
     } else if (call.status === "active" && dispatch("peerAccept")) {
-      media?.sendOffer();
+      media?.negotiateSession();
     }
   }
 
@@ -167,7 +167,7 @@ export function createCallController({ webRtc, callAudio }: Services): CallContr
     receiveUpdate(result.value);
     // Signals were lost while the socket was down, and the network can be another one.
     const wasNegotiating = status !== "ringing" && result.value.status === "active";
-    if (wasNegotiating && isCurrentCall(callId)) media?.sendOffer();
+    if (wasNegotiating && isCurrentCall(callId)) media?.negotiateSession();
   }
 
   return {

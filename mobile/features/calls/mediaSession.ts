@@ -18,7 +18,7 @@ interface MediaSessionOptions {
 
 export interface MediaSession {
   /** Makes the first offer; after that, restarts ICE. */
-  negotiate(): void;
+  negotiateSession(): void;
   receiveSignal(signal: Signal): void;
   close(): void;
 }
@@ -51,7 +51,7 @@ export function createMediaSession(options: MediaSessionOptions): MediaSession {
       if (state === "connected") options.onConnectionChange(true);
       if (state === "disconnected" || state === "failed") {
         options.onConnectionChange(false);
-        enqueueStep(negotiate);
+        enqueueStep(negotiateSession);
       }
     },
   });
@@ -59,7 +59,7 @@ export function createMediaSession(options: MediaSessionOptions): MediaSession {
     if (!isClosed) options.onQuality(isPoor);
   });
 
-  async function negotiate(): Promise<void> {
+  async function negotiateSession(): Promise<void> {
     if (!isCaller) return sendSignal("restart");
     const { sdp = "" } = await connection.createOffer({ iceRestart: revision > 0 });
     await connection.setLocalDescription({ type: "offer", sdp });
@@ -68,7 +68,7 @@ export function createMediaSession(options: MediaSessionOptions): MediaSession {
   }
 
   async function applySignal(signal: Signal): Promise<void> {
-    if (signal.type === "restart" && isCaller) return negotiate();
+    if (signal.type === "restart" && isCaller) return negotiateSession();
     if (signal.type === "offer" && !isCaller) {
       revision = signal.revision;
       await connection.setRemoteDescription({ type: "offer", sdp: JSON.parse(signal.data) });
@@ -86,7 +86,7 @@ export function createMediaSession(options: MediaSessionOptions): MediaSession {
   }
 
   return {
-    negotiate: () => enqueueStep(negotiate),
+    negotiateSession: () => enqueueStep(negotiateSession),
     receiveSignal: (signal) => enqueueStep(() => applySignal(signal)),
     close() {
       isClosed = true;
