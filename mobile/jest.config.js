@@ -26,7 +26,8 @@ function createProject(platform, testMatch) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  // React Native loads its components at their first use, and the first test transforms them.
+  testTimeout: 180_000,
   projects: [
     createProject("android", ["<rootDir>/**/*.test.{ts,tsx}"]),
     createProject("ios", ["<rootDir>/**/*.platform.test.{ts,tsx}"]),

@@ -14,6 +14,10 @@ import { createFakeServices } from "./fakeServices";
 
 type FakeServices = ReturnType<typeof createFakeServices>;
 
+const routes = getMockContext("./app");
+// On an empty cache Babel takes minutes over the app's modules, which no test's timeout may count.
+routes.keys().forEach((key: string) => routes(key));
+
 /** Renders the whole app at `path`, as its entry point does, against the fake server. */
 export function renderSignedOutApp(path = "/", services = createFakeServices()): FakeServices {
   const settings = {
@@ -23,7 +27,7 @@ export function renderSignedOutApp(path = "/", services = createFakeServices()):
   };
   render(
     <EnvironmentProvider services={services} settings={settings}>
-      <ExpoRoot context={getMockContext("./app")} location={path} />
+      <ExpoRoot context={routes} location={path} />
     </EnvironmentProvider>,
   );
   return services;
