@@ -43,3 +43,8 @@ export function formatLastUpdated(input: DateInput): string {
   const day = formatDay(input).replace(/^./, (letter) => letter.toLowerCase());
   return i18n.t("common.lastUpdated", { day, time: formatTime(input) });
 }
+
+/** The title of an item's group in a list that is grouped by day. */
+export function formatCreationDay(item: { createdAt: string }): string {
+  return formatDay(item.createdAt);
+}

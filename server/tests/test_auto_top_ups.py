@@ -20,7 +20,7 @@ def check_balance(clock, user, balance, **delay):
 
 
 @pytest.fixture(autouse=True)
-def morning(clock):
+def move_clock_to_run_time(clock):
     run_scheduler(clock, day_offset=1)
 
 

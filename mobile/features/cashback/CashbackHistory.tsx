@@ -16,7 +16,7 @@ import { PagedList } from "@/components/PagedList";
 import { StateView } from "@/components/StateView";
 import { openTransaction } from "@/features/payment/openTransaction";
 import { formatMoney, formatNumber } from "@/utils/amounts";
-import { formatDay, formatTime } from "@/utils/dates";
+import { formatCreationDay, formatTime } from "@/utils/dates";
 
 function CashbackRow({ transaction }: { transaction: Transaction }): ReactElement {
   const { t } = useTranslation();
@@ -54,10 +54,6 @@ function CashbackRow({ transaction }: { transaction: Transaction }): ReactElemen
   );
 }
 
-function getDayTitle(transaction: Transaction): string {
-  return formatDay(transaction.createdAt);
-}
-
 export function CashbackHistory({ onShowRates }: { onShowRates: () => void }): ReactElement {
   const { t } = useTranslation();
   const history = useInfiniteQuery({
@@ -68,7 +64,7 @@ export function CashbackHistory({ onShowRates }: { onShowRates: () => void }): R
   return (
     <PagedList
       query={history}
-      getGroupTitle={getDayTitle}
+      getGroupTitle={formatCreationDay}
       renderItem={(transaction) => <CashbackRow transaction={transaction} />}
       header={<CachedDataNotice query={history} />}
       empty={

@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
 
-import type { Transaction } from "@/api/generated/endpoints.schemas";
 import { PagedList } from "@/components/PagedList";
-import { formatDay } from "@/utils/dates";
+import { formatCreationDay } from "@/utils/dates";
 
 import { TransactionRow } from "./TransactionRow";
 import type { HistoryQuery } from "./useHistory";
@@ -13,15 +12,11 @@ interface TransactionListProps {
   empty: ReactElement;
 }
 
-function getDayTitle(transaction: Transaction): string {
-  return formatDay(transaction.createdAt);
-}
-
 export function TransactionList(props: TransactionListProps): ReactElement {
   return (
     <PagedList
       {...props}
-      getGroupTitle={getDayTitle}
+      getGroupTitle={formatCreationDay}
       renderItem={(transaction) => <TransactionRow transaction={transaction} />}
     />
   );

@@ -11,7 +11,6 @@ import {
   listNotifications,
   markNotificationsRead,
 } from "@/api/generated/endpoints";
-import type { Notification } from "@/api/generated/endpoints.schemas";
 import { CURSOR_PAGINATION_OPTIONS } from "@/api/pagination";
 import { refreshAccountData } from "@/api/queryClient";
 import { Button } from "@/components/Button";
@@ -25,15 +24,11 @@ import { PagedList } from "@/components/PagedList";
 import { Screen } from "@/components/Screen";
 import { StateView } from "@/components/StateView";
 import { useHome } from "@/features/lines/useHome";
-import { formatDay } from "@/utils/dates";
+import { formatCreationDay } from "@/utils/dates";
 import { showErrorToast } from "@/utils/toasts";
 
 import { NotificationRow } from "./NotificationRow";
 import { usePushPermission } from "./usePushPermission";
-
-function getDayTitle(notification: Notification): string {
-  return formatDay(notification.createdAt);
-}
 
 function PermissionCard(): ReactElement | null {
   const { t } = useTranslation();
@@ -87,7 +82,7 @@ export function NotificationsScreen(): ReactElement {
     <Screen header={<Header title={t("notifications.title")} actions={<MarkAllButton />} />}>
       <PagedList
         query={notifications}
-        getGroupTitle={getDayTitle}
+        getGroupTitle={formatCreationDay}
         renderItem={(notification) => <NotificationRow notification={notification} />}
         header={
           <>
