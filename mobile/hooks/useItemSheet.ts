@@ -13,9 +13,9 @@ interface ItemSheetState<Item> {
 export function useItemSheet<Item>(): ItemSheetState<Item> {
   const sheet = useSheet();
   const [item, setItem] = useState<Item>();
-  function open(selectedItem: Item): void {
+  function openItem(selectedItem: Item): void {
     setItem(selectedItem);
     sheet.open();
   }
-  return { item, open, controls: sheet.controls };
+  return { item, open: openItem, controls: sheet.controls };
 }

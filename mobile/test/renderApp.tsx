@@ -60,7 +60,7 @@ export function setNetworkConnected(isConnected: boolean): void {
 }
 
 /** Waits until the control exists and is enabled, then presses it. */
-export async function press(name: string | RegExp, role = "button"): Promise<void> {
+export async function pressControl(name: string | RegExp, role = "button"): Promise<void> {
   await waitFor(() => expect(screen.getAllByRole(role, { name }).at(-1)).toBeEnabled());
   for (const control of screen.getAllByRole(role, { name }).slice(-1)) fireEvent.press(control);
 }

@@ -102,10 +102,10 @@ def connect_socket(app, api_url):
     """Connects a real Socket.IO client with the given access token."""
     sockets = []
 
-    def connect(access_token):
+    def open_socket(access_token):
         sockets.append(SocketClient(api_url, access_token))
         return sockets[-1]
 
-    yield connect
+    yield open_socket
     for socket in sockets:
         socket.close()

@@ -51,7 +51,7 @@ def run_reconciliation(clock):
 
 
 @pytest.fixture
-def member(user):
+def user_with_points(user):
     """A user with 1,200 points."""
     credit_points(user, 1200)
     return user
@@ -79,29 +79,32 @@ def test_webhook_requires_a_signature(client):
     assert client.post("/operator/points", json={}).status_code == 401
 
 
-def test_exchange_debits_points_and_adds_the_package(member):
-    assert exchange_points(member).json["status"] == "success"
-    assert (get_balance(member), count_reward_packages(member)) == (700, 1)
+def test_exchange_debits_points_and_adds_the_package(user_with_points):
+    assert exchange_points(user_with_points).json["status"] == "success"
+    assert (get_balance(user_with_points), count_reward_packages(user_with_points)) == (700, 1)
 
 
-def test_concurrent_retries_debit_once(member):
-    responses = run_concurrently(lambda _: exchange_points(member, "key-1"), range(5))
+def test_concurrent_retries_debit_once(user_with_points):
+    responses = run_concurrently(lambda _: exchange_points(user_with_points, "key-1"), range(5))
 
     assert len({response.json["id"] for response in responses}) == 1
-    assert (get_balance(member), count_reward_packages(member)) == (700, 1)
+    assert (get_balance(user_with_points), count_reward_packages(user_with_points)) == (700, 1)
 
 
-def test_concurrent_exchanges_never_go_below_zero(member):
-    responses = run_concurrently(lambda _: exchange_points(member), range(5))
+def test_concurrent_exchanges_never_go_below_zero(user_with_points):
+    responses = run_concurrently(lambda _: exchange_points(user_with_points), range(5))
 
     assert [response.json.get("code") for response in responses].count("insufficient_points") == 3
-    assert (get_balance(member), count_reward_packages(member)) == (200, 2)
+    assert (get_balance(user_with_points), count_reward_packages(user_with_points)) == (200, 2)
 
 
-def test_key_is_bound_to_its_reward(member):
-    exchange_points(member, "key-1")
+def test_key_is_bound_to_its_reward(user_with_points):
+    exchange_points(user_with_points, "key-1")
 
-    assert exchange_points(member, "key-1", rewardId="sms-200", costPoints=250).status_code == 409
+    assert (
+        exchange_points(user_with_points, "key-1", rewardId="sms-200", costPoints=250).status_code
+        == 409
+    )
 
 
 @pytest.mark.parametrize(
@@ -113,48 +116,55 @@ def test_key_is_bound_to_its_reward(member):
         ({"rewardId": "data-10240", "costPoints": 3000}, "insufficient_points"),
     ],
 )
-def test_refused_exchange_debits_nothing(member, body, expected_code):
-    assert exchange_points(member, **body).json["code"] == expected_code
-    assert get_balance(member) == 1200
+def test_refused_exchange_debits_nothing(user_with_points, body, expected_code):
+    assert exchange_points(user_with_points, **body).json["code"] == expected_code
+    assert get_balance(user_with_points) == 1200
 
 
-def test_points_return_when_billing_refuses(member):
-    fail_delivery(member, "client_error")
+def test_points_return_when_billing_refuses(user_with_points):
+    fail_delivery(user_with_points, "client_error")
 
-    assert exchange_points(member).json["status"] == "failed"
-    assert [entry["delta"] for entry in get_entry_page(member)["items"]] == [500, -500, 1200]
-    assert get_balance(member) == 1200
+    assert exchange_points(user_with_points).json["status"] == "failed"
+    assert [entry["delta"] for entry in get_entry_page(user_with_points)["items"]] == [
+        500,
+        -500,
+        1200,
+    ]
+    assert get_balance(user_with_points) == 1200
 
 
 @pytest.mark.parametrize("mode", ["server_error", "drop_response"])
-def test_unanswered_exchange_is_reconciled_once(clock, member, mode):
-    fail_delivery(member, mode)
-    assert exchange_points(member).json["status"] == "pending"
-    assert get_entry_page(member)["items"][0]["isPending"]
+def test_unanswered_exchange_is_reconciled_once(clock, user_with_points, mode):
+    fail_delivery(user_with_points, mode)
+    assert exchange_points(user_with_points).json["status"] == "pending"
+    assert get_entry_page(user_with_points)["items"][0]["isPending"]
     set_fault("billing", "none")
 
     run_reconciliation(clock)
     run_reconciliation(clock)
 
-    assert (get_balance(member), count_reward_packages(member)) == (700, 1)
-    assert list_notification_types(member).count("reward_delivered") == 1
+    assert (get_balance(user_with_points), count_reward_packages(user_with_points)) == (700, 1)
+    assert list_notification_types(user_with_points).count("reward_delivered") == 1
 
 
-def test_points_return_when_billing_refuses_during_reconciliation(clock, member):
-    fail_delivery(member, "server_error")
-    exchange_points(member)
-    fail_delivery(member, "client_error")
+def test_points_return_when_billing_refuses_during_reconciliation(clock, user_with_points):
+    fail_delivery(user_with_points, "server_error")
+    exchange_points(user_with_points)
+    fail_delivery(user_with_points, "client_error")
 
     run_reconciliation(clock)
 
-    assert (get_balance(member), list_notification_types(member)[0]) == (1200, "reward_failed")
+    assert (get_balance(user_with_points), list_notification_types(user_with_points)[0]) == (
+        1200,
+        "reward_failed",
+    )
 
 
 @pytest.mark.parametrize(("kind", "expected_deltas"), [("earned", [1200]), ("spent", [-500])])
-def test_history_filters_by_kind(member, kind, expected_deltas):
-    exchange_points(member)
+def test_history_filters_by_kind(user_with_points, kind, expected_deltas):
+    exchange_points(user_with_points)
 
-    entries = get_entry_page(member, kind=kind)["items"]
+    entries = get_entry_page(user_with_points, kind=kind)["items"]
 
     assert [entry["delta"] for entry in entries] == expected_deltas
 
@@ -170,22 +180,25 @@ def test_history_pages_hold_every_entry_once(user):
     assert deltas == list(range(35, 0, -1))
 
 
-def test_earned_this_month_leaves_out_earlier_months(clock, member):
+def test_earned_this_month_leaves_out_earlier_months(clock, user_with_points):
     clock.shift(timedelta(days=32))
-    credit_points(member, 80)
+    credit_points(user_with_points, 80)
 
-    assert member.get("/home").json["points"] == {"balance": 1280, "earnedThisMonth": 80}
-
-
-def test_linked_line_has_its_own_points(member, other_user):
-    link_line(other_user, member.msisdn)
-
-    assert (get_balance(other_user), get_balance(other_user, msisdn=member.msisdn)) == (0, 1200)
+    assert user_with_points.get("/home").json["points"] == {"balance": 1280, "earnedThisMonth": 80}
 
 
-def test_new_holder_of_a_number_has_no_points_of_the_old_one(app, member):
-    reassign_number(member.msisdn)
+def test_linked_line_has_its_own_points(user_with_points, other_user):
+    link_line(other_user, user_with_points.msisdn)
 
-    new_holder = sign_in(app, member.msisdn)
+    assert (get_balance(other_user), get_balance(other_user, msisdn=user_with_points.msisdn)) == (
+        0,
+        1200,
+    )
+
+
+def test_new_holder_of_a_number_has_no_points_of_the_old_one(app, user_with_points):
+    reassign_number(user_with_points.msisdn)
+
+    new_holder = sign_in(app, user_with_points.msisdn)
 
     assert (get_balance(new_holder), get_entry_page(new_holder)["items"]) == (0, [])

@@ -4,12 +4,12 @@ import { Platform } from "react-native";
 import { createHome, getFutureTime, MSISDN, TOKENS } from "@/test/factories";
 import { fakeServer } from "@/test/fakeServer";
 import { createFakeServices } from "@/test/fakeServices";
-import { fillField, press, renderSignedOutApp } from "@/test/renderApp";
+import { fillField, pressControl, renderSignedOutApp } from "@/test/renderApp";
 
 async function requestOtp(number = "90 123 4567") {
   renderSignedOutApp();
   await fillField("Phone number", number);
-  await press("Get code");
+  await pressControl("Get code");
 }
 
 beforeEach(() => {
@@ -82,8 +82,8 @@ it("continues with the code that was sent less than a minute ago", async () => {
 it("switches language on the first screen", async () => {
   renderSignedOutApp();
 
-  await press("Language, English");
-  await press("Тоҷикӣ", "radio");
+  await pressControl("Language, English");
+  await pressControl("Тоҷикӣ", "radio");
 
   expect(await screen.findByRole("button", { name: "Гирифтани рамз" })).toBeOnTheScreen();
 });

@@ -59,7 +59,7 @@ export function createCallController({ webRtc, callAudio }: Services): CallContr
     getState().callId === callId && isCallOpen(getState().status);
 
   /** Applies `event` with its side effects. Returns false if the status ignores it. */
-  function dispatch(event: CallEvent, changes: Partial<CallState> = {}): boolean {
+  function dispatchEvent(event: CallEvent, changes: Partial<CallState> = {}): boolean {
     const previousStatus = getState().status;
     const status = getNextStatus(previousStatus, event);
     if (!status) return false;
@@ -91,7 +91,7 @@ export function createCallController({ webRtc, callAudio }: Services): CallContr
   }
 
   function endLocally(endReason: EndReason, errorMessage: string | null = null): boolean {
-    return dispatch("end", { endReason, errorMessage, endedAt: Date.now() });
+    return dispatchEvent("end", { endReason, errorMessage, endedAt: Date.now() });
   }
 
   function endCall(endReason: EndReason, errorMessage: string | null = null): void {
@@ -113,8 +113,9 @@ export function createCallController({ webRtc, callAudio }: Services): CallContr
       isCaller: !getState().isIncoming,
       sendSignal,
       onConnectionChange(isConnected) {
-        if (isConnected) dispatch("connect", { connectedAt: getState().connectedAt ?? Date.now() });
-        else dispatch("disconnect");
+        if (isConnected)
+          dispatchEvent("connect", { connectedAt: getState().connectedAt ?? Date.now() });
+        else dispatchEvent("disconnect");
       },
       onQuality: (isQualityPoor) => setState({ isQualityPoor }),
       onError: (error) => endCall("failed", convertToApiError(error).message),
@@ -138,7 +139,7 @@ export function createCallController({ webRtc, callAudio }: Services): CallContr
       if (call.endReason) return void endLocally(call.endReason);
       startMedia(source, iceServers);
       for (const signal of earlySignals.splice(0)) media?.receiveSignal(signal);
-      dispatch("ring");
+      dispatchEvent("ring");
     } catch (error) {
       if (isCurrentCall(callId)) endCall("failed", convertToApiError(error).message);
     }
@@ -148,10 +149,10 @@ export function createCallController({ webRtc, callAudio }: Services): CallContr
     if (call.id !== getState().callId) {
       if (call.status !== "ringing" || !call.isIncoming) return;
       const { id: callId, peerMsisdn } = call;
-      dispatch("invite", { ...IDLE_CALL, callId, peerMsisdn, isIncoming: true });
+      dispatchEvent("invite", { ...IDLE_CALL, callId, peerMsisdn, isIncoming: true });
     } else if (call.endReason) {
       endLocally(call.endReason);
-    } else if (call.status === "active" && dispatch("peerAccept")) {
+    } else if (call.status === "active" && dispatchEvent("peerAccept")) {
       media?.negotiateSession();
     }
   }
@@ -175,7 +176,7 @@ export function createCallController({ webRtc, callAudio }: Services): CallContr
     receiveUpdate,
     syncCall,
     dial(msisdn) {
-      const isDialing = dispatch("dial", {
+      const isDialing = dispatchEvent("dial", {
         ...IDLE_CALL,
         callId: randomUUID(),
         peerMsisdn: msisdn,
@@ -184,11 +185,11 @@ export function createCallController({ webRtc, callAudio }: Services): CallContr
       else setState({ isMinimized: false });
     },
     accept() {
-      if (dispatch("accept")) void joinCall("call:accept", {});
+      if (dispatchEvent("accept")) void joinCall("call:accept", {});
     },
     hangUp: () => endCall("completed"),
     // The id stays, so that a repeated invitation to the same call does not ring again.
-    dismiss: () => void dispatch("dismiss"),
+    dismiss: () => void dispatchEvent("dismiss"),
     setMinimized: (isMinimized) => setState({ isMinimized }),
     toggleMute() {
       setState({ isMuted: !getState().isMuted });

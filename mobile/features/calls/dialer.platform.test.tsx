@@ -5,13 +5,13 @@ import { Platform } from "react-native";
 
 import { createHome } from "@/test/factories";
 import { fakeServer } from "@/test/fakeServer";
-import { press, renderApp, setNetworkConnected } from "@/test/renderApp";
+import { pressControl, renderApp, setNetworkConnected } from "@/test/renderApp";
 
 jest.mock("expo-clipboard");
 jest.mock("expo-linking", () => ({ ...jest.requireActual("expo-linking"), openURL: jest.fn() }));
 
 async function typeKeys(keys: string) {
-  for (const key of keys) await press(key);
+  for (const key of keys) await pressControl(key);
 }
 
 beforeEach(async () => {
@@ -26,11 +26,11 @@ it("dials a pasted number and logs it when Recents opens", async () => {
   fakeServer.respond("GET /calls", { items: [], nextCursor: null });
   jest.mocked(getStringAsync).mockResolvedValue("\u202a(+992) 90-123-45-67\u202c");
 
-  await press("Paste a number");
+  await pressControl("Paste a number");
   await screen.findByText("90 123 4567");
-  await press("Call");
+  await pressControl("Call");
   await waitFor(() => expect(openURL).toHaveBeenCalledWith("tel:+992901234567"));
-  await press("Recents", "tab");
+  await pressControl("Recents", "tab");
 
   await screen.findByText("No calls here yet");
   expect(fakeServer.listRequests("POST /calls/cellular")).toMatchObject([
@@ -39,20 +39,20 @@ it("dials a pasted number and logs it when Recents opens", async () => {
 });
 
 it("hands 112 to the system dialer with Internet selected and offline", async () => {
-  await press("Internet", "tab");
+  await pressControl("Internet", "tab");
   setNetworkConnected(false);
   await typeKeys("112");
-  await press("Call");
+  await pressControl("Call");
 
   expect(openURL).toHaveBeenCalledWith("tel:112");
 });
 
 it("dials a service code on Android, and offers Copy on iOS", async () => {
   await typeKeys("*100#");
-  await press("Call");
+  await pressControl("Call");
 
   if (Platform.OS === "ios") {
-    await press("Copy");
+    await pressControl("Copy");
     expect(setStringAsync).toHaveBeenCalledWith("*100#");
   } else {
     expect(openURL).toHaveBeenCalledWith("tel:*100%23");
@@ -70,9 +70,9 @@ it("types + on a long press of 0, and clears on a long press of Delete", async (
 });
 
 it("says why an internet call is not offered", async () => {
-  await press("Internet", "tab");
+  await pressControl("Internet", "tab");
   await typeKeys("907654321");
-  await press("Call");
+  await pressControl("Call");
 
   expect(await screen.findByText("Internet calls need your contacts")).toBeVisible();
   expect(openURL).not.toHaveBeenCalled();

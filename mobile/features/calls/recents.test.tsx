@@ -6,7 +6,7 @@ import type { CallLog } from "@/api/generated/endpoints.schemas";
 import { getSocket } from "@/api/socket";
 import { createHome } from "@/test/factories";
 import { fakeServer } from "@/test/fakeServer";
-import { press, renderApp } from "@/test/renderApp";
+import { pressControl, renderApp } from "@/test/renderApp";
 
 jest.mock("expo-linking", () => ({ ...jest.requireActual("expo-linking"), openURL: jest.fn() }));
 
@@ -42,7 +42,7 @@ beforeEach(() => {
 async function connectCallBack() {
   const services = await renderApp("/calls?section=recents");
   await waitFor(() => expect(getSocket().connected).toBe(true));
-  await press(/\(2\), Missed/);
+  await pressControl(/\(2\), Missed/);
   await screen.findByText("Ringing…");
   fakeServer.sockets.emit("call:updated", { id: startedCallId, status: "active", endReason: null });
   await screen.findByText("Connecting…");
@@ -56,7 +56,7 @@ it("clears the missed badge once Recents is seen", async () => {
   fakeServer.respond("POST /calls/seen", {});
   await renderApp("/calls");
 
-  await press("Recents, 2", "tab");
+  await pressControl("Recents, 2", "tab");
 
   expect(await screen.findByRole("tab", { name: "Calls" })).toBeVisible();
 });
@@ -65,7 +65,7 @@ it("offers a cellular call while the connection is weak", async () => {
   const services = await connectCallBack();
 
   act(() => services.webRtc.setConnectionState("disconnected"));
-  await press("Call by cellular");
+  await pressControl("Call by cellular");
 
   expect(services.webRtc.microphone.release).toHaveBeenCalled();
   expect(openURL).toHaveBeenCalledWith(`tel:${PEER}`);
@@ -86,8 +86,8 @@ it("restarts ICE when the network changes", async () => {
 it("keeps the call behind a bar that returns to it", async () => {
   await connectCallBack();
 
-  await press("Hide the call");
-  await press(/^Return to the call/);
+  await pressControl("Hide the call");
+  await pressControl(/^Return to the call/);
 
   expect(screen.getByRole("button", { name: "Hang up" })).toBeVisible();
 });

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { createCard, createHome, getFutureTime } from "@/test/factories";
 import { fakeServer } from "@/test/fakeServer";
-import { fillField, press, renderApp } from "@/test/renderApp";
+import { fillField, pressControl, renderApp } from "@/test/renderApp";
 
 import { formatExpiryInput } from "./cardForm";
 
@@ -11,7 +11,7 @@ async function submitCardForm(number: string) {
   await fillField("Expiry date", "0899");
   await fillField("Security code", "739");
   await fillField("Name on card", "Farid Rahimov");
-  await press("Continue");
+  await pressControl("Continue");
 }
 
 beforeEach(() => {
@@ -42,8 +42,8 @@ it("does not send a number that fails the Luhn check", async () => {
 
 it("selects a card entered for a payment without saving it", async () => {
   await renderApp("/top-up");
-  await press("Change");
-  await press("New card");
+  await pressControl("Change");
+  await pressControl("New card");
 
   await submitCardForm("4242424242424242");
   await fillField("6-digit code", "475939");
@@ -56,7 +56,7 @@ it("does not offer an expired card as a source", async () => {
   fakeServer.respond("GET /cards", [createCard({ isExpired: true })]);
   await renderApp("/top-up");
 
-  await press("Change");
+  await pressControl("Change");
 
   expect(await screen.findByRole("radio", { name: /^Visa.*Expired/ })).toBeDisabled();
 });
@@ -66,8 +66,8 @@ it("removes a card after confirmation", async () => {
   fakeServer.respond("DELETE /cards/card-1", () => fakeServer.respond("GET /cards", []));
   await renderApp("/cards");
 
-  await press("Remove Visa •••• 4242");
-  await press("Remove");
+  await pressControl("Remove Visa •••• 4242");
+  await pressControl("Remove");
 
   expect(await screen.findByText("No cards yet")).toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { createHome, createQuote, createTransaction } from "@/test/factories";
 import { fakeServer } from "@/test/fakeServer";
-import { press, renderApp } from "@/test/renderApp";
+import { pressControl, renderApp } from "@/test/renderApp";
 
 beforeEach(() => {
   fakeServer.respond("GET /home", createHome());
@@ -15,7 +15,7 @@ beforeEach(() => {
 it("links an accrual to its payment", async () => {
   await renderApp("/cashback");
 
-  await press("Electricity, +0.40");
+  await pressControl("Electricity, +0.40");
 
   expect(await screen.findByText("2701-0048-2913")).toBeOnTheScreen();
 });
@@ -24,7 +24,7 @@ it("quotes the whole balance for a transfer to the wallet", async () => {
   fakeServer.respond("POST /quotes", createQuote({ direction: "in", total: "18.75" }));
   await renderApp("/cashback");
 
-  await press("Transfer to wallet");
+  await pressControl("Transfer to wallet");
 
   await screen.findByRole("button", { name: /^Move 18\.75/ });
   expect(fakeServer.listRequests("POST /quotes")[0]?.body).toEqual({

@@ -7,7 +7,7 @@ import {
   advanceTime,
   enableTimeControl,
   fillField,
-  press,
+  pressControl,
   relaunchApp,
   renderApp,
   setNetworkConnected,
@@ -27,7 +27,7 @@ async function openChat(path = "/chat") {
 
 async function sendText(text: string) {
   await fillField("Message", text);
-  await press("Send");
+  await pressControl("Send");
 }
 
 async function sendUntilTimeout(mode: typeof chatServer.mode) {
@@ -86,7 +86,7 @@ it("stores one message when a lost acknowledgement is followed by a retry", asyn
   await sendUntilTimeout("dropAcknowledgement");
   chatServer.mode = "acknowledge";
 
-  await press(RETRY_LABEL);
+  await pressControl(RETRY_LABEL);
 
   await screen.findByLabelText(/^Sent/);
   expect([chatServer.requests.length, listStoredTexts()]).toEqual([2, ["Hello"]]);
@@ -96,7 +96,7 @@ it("stores one message when a lost acknowledgement is followed by a retry", asyn
 it("deletes a failed message", async () => {
   await sendUntilTimeout("dropMessage");
 
-  await press("Delete message");
+  await pressControl("Delete message");
 
   expect(screen.queryByText("Hello")).toBeNull();
 });
@@ -170,12 +170,12 @@ it("shows that the agent is typing", async () => {
 it("retries a photo whose upload failed", async () => {
   fakeServer.refuse("POST /chat/upload", 500, "internal_server_error", "Something went wrong.");
   await openChat();
-  await press("Add a photo");
-  await press("Choose from library");
+  await pressControl("Add a photo");
+  await pressControl("Choose from library");
   await screen.findByRole("button", { name: RETRY_LABEL });
   fakeServer.respond("POST /chat/upload", { url: "/chat/photos/1" });
 
-  await press(RETRY_LABEL);
+  await pressControl(RETRY_LABEL);
 
   await waitFor(() => expect(chatServer.messages[0]?.imageUrl).toBe("/chat/photos/1"));
 });
@@ -184,8 +184,8 @@ it("explains a denied camera", async () => {
   const { photos } = await openChat();
   photos.pickPhoto.mockResolvedValue("denied");
 
-  await press("Add a photo");
-  await press("Take a photo");
+  await pressControl("Add a photo");
+  await pressControl("Take a photo");
 
   expect(await screen.findByRole("button", { name: "Open Settings" })).toBeOnTheScreen();
 });
@@ -193,7 +193,7 @@ it("explains a denied camera", async () => {
 it("attaches the transaction that a problem is reported for", async () => {
   fakeServer.respond("GET /payments/transaction-1", createTransaction());
   await renderApp("/transactions/transaction-1");
-  await press("Report a problem");
+  await pressControl("Report a problem");
   await screen.findByText("Electricity · 41.00");
 
   await sendText("The meter still shows a debt");

@@ -5,7 +5,7 @@ import { SafeAreaInsetsContext } from "react-native-safe-area-context";
 import { queryClient } from "@/api/queryClient";
 import { EnvironmentProvider } from "@/context/environment";
 import { createFakeServices } from "@/test/fakeServices";
-import { press } from "@/test/renderApp";
+import { pressControl } from "@/test/renderApp";
 
 import { ContactPickerButton } from "./ContactPickerButton";
 
@@ -29,10 +29,10 @@ it("picks one of a contact's national numbers", async () => {
     </EnvironmentProvider>,
   );
 
-  await press("Choose a contact");
-  await press("Continue");
+  await pressControl("Choose a contact");
+  await pressControl("Continue");
   expect(await screen.findAllByText("Dad")).toHaveLength(2);
-  await press("Dad, +992 90 765 4321");
+  await pressControl("Dad, +992 90 765 4321");
 
   expect(onPick).toHaveBeenCalledWith("+992907654321");
 });

@@ -9,7 +9,7 @@ import type { ContactsPermission, DeviceContact } from "@/services/contacts";
 import { createHome } from "@/test/factories";
 import { fakeServer } from "@/test/fakeServer";
 import { createFakeServices } from "@/test/fakeServices";
-import { fillField, press, renderApp } from "@/test/renderApp";
+import { fillField, pressControl, renderApp } from "@/test/renderApp";
 
 import { refreshContacts } from "./useContacts";
 import { syncContacts } from "./sync";
@@ -49,7 +49,7 @@ it("acceptance 11, contacts denied: an explanation and a Settings link are shown
   await renderContacts("denied");
 
   expect(await screen.findByText("Contacts are turned off")).toBeVisible();
-  await press("Open Settings");
+  await pressControl("Open Settings");
 
   expect(openSettings).toHaveBeenCalled();
 });
@@ -59,7 +59,7 @@ it("asks for the permission only after the explanation", async () => {
   await screen.findByText(/names stay on your phone/);
   expect(contacts.requestPermission).not.toHaveBeenCalled();
 
-  await press("Continue");
+  await pressControl("Continue");
 
   expect(await screen.findByText("Zarina")).toBeVisible();
 });
@@ -113,7 +113,7 @@ it("keeps the list and offers Retry when the sync fails", async () => {
   await screen.findByText(/Couldn't check who uses Navo/);
   setAppUsers("+992907654321");
 
-  await press("Retry");
+  await pressControl("Retry");
 
   expect(await screen.findByText("Uses Navo")).toBeVisible();
 });

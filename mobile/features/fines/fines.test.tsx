@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { createHome, createQuote, createTransaction } from "@/test/factories";
 import { fakeServer, HttpError } from "@/test/fakeServer";
-import { press, renderApp } from "@/test/renderApp";
+import { pressControl, renderApp } from "@/test/renderApp";
 
 import { vehicleNumberSchema } from "./vehicleNumbers";
 
@@ -13,7 +13,7 @@ function createFine(violation: string, status = "unpaid") {
 
 async function selectAllFines() {
   await renderApp("/fines/1234AB01");
-  await press("Select all");
+  await pressControl("Select all");
 }
 
 beforeEach(() => {
@@ -58,8 +58,8 @@ it("pays the next fine after a refusal", async () => {
   });
   await selectAllFines();
 
-  await press("Confirm");
-  await press(/^Pay 82\.00/);
+  await pressControl("Confirm");
+  await pressControl(/^Pay 82\.00/);
 
   expect(await screen.findByRole("button", { name: /^Parking, Paid/ })).toBeOnTheScreen();
   expect(screen.getByText(/Already paid\./)).toBeOnTheScreen();

@@ -2,7 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { createHistoryPage, createHome, createTransaction, ELECTRICITY } from "@/test/factories";
 import { DROP_CONNECTION, fakeServer } from "@/test/fakeServer";
-import { fillField, press, renderApp, setNetworkConnected } from "@/test/renderApp";
+import { fillField, pressControl, renderApp, setNetworkConnected } from "@/test/renderApp";
 
 import { addMonths, getCurrentMonth } from "./months";
 
@@ -37,9 +37,9 @@ it("acceptance 6, repeat payment: Repeat opens the provider form prefilled", asy
   fakeServer.respond("GET /providers", [ELECTRICITY]);
   fakeServer.respond("GET /payments/transaction-1", createTransaction());
   await renderApp("/history");
-  await press(/^Electricity, Utilities/);
+  await pressControl(/^Electricity, Utilities/);
 
-  await press("Repeat");
+  await pressControl("Repeat");
 
   expect(await screen.findByLabelText("Account number")).toHaveDisplayValue("10427788");
   expect(screen.getByLabelText("Amount")).toHaveDisplayValue("40");
@@ -49,7 +49,7 @@ it("acceptance 8, chart filter: the list and the chart show only the chosen cate
   await renderApp("/history");
   await screen.findByText("Electricity");
 
-  await press("Internet", "radio");
+  await pressControl("Internet", "radio");
 
   expect(await screen.findByText("Home internet")).toBeOnTheScreen();
   expect(screen.queryByText("Electricity")).toBeNull();
@@ -65,7 +65,7 @@ it("compares spending with last month", async () => {
 it("shows an empty month", async () => {
   await renderApp("/history");
 
-  await press("Previous month");
+  await pressControl("Previous month");
 
   expect(await screen.findByText("No spending this month")).toBeOnTheScreen();
   expect(fakeServer.listRequests("GET /history").at(-1)?.query.month).toBe(
@@ -76,11 +76,11 @@ it("shows an empty month", async () => {
 it("shows an opened month offline, with its age", async () => {
   await renderApp("/history");
   await screen.findByText("Electricity");
-  await press("Previous month");
+  await pressControl("Previous month");
   fakeServer.respond("GET /history", () => DROP_CONNECTION);
   setNetworkConnected(false);
 
-  await press("Next month");
+  await pressControl("Next month");
 
   expect(await screen.findByText("Electricity")).toBeOnTheScreen();
   expect(screen.getByText(/^Last updated today/)).toBeOnTheScreen();
@@ -99,7 +99,7 @@ it("shares the month's statement", async () => {
   fakeServer.respond("GET /history/statement", { items: TRANSACTIONS, totals: TOTALS });
   const { documents } = await renderApp("/history");
 
-  await press("Download statement");
+  await pressControl("Download statement");
 
   await waitFor(() => expect(documents.sharePdf).toHaveBeenCalled());
   expect(documents.sharePdf.mock.calls[0][0].html).toMatch(

@@ -3,7 +3,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { createHome, TOKENS } from "@/test/factories";
 import { DROP_CONNECTION, fakeServer, HttpError } from "@/test/fakeServer";
-import { press, relaunchApp, renderApp, setNetworkConnected } from "@/test/renderApp";
+import { pressControl, relaunchApp, renderApp, setNetworkConnected } from "@/test/renderApp";
 
 const CACHE_KEY = `navo:queries:${TOKENS.accountId}`;
 
@@ -13,7 +13,7 @@ it("hides every balance on request", async () => {
   await renderApp();
   await screen.findByText(/48\.20/);
 
-  await press("Hide balances");
+  await pressControl("Hide balances");
 
   expect(screen.queryByText(/48\.20|100\.00|18\.75/)).toBeNull();
 });
@@ -33,7 +33,7 @@ it("loads after Retry when the first request fails", async () => {
   await screen.findByText("Something went wrong.");
   fakeServer.respond("GET /home", createHome());
 
-  await press("Retry");
+  await pressControl("Retry");
 
   expect(await screen.findByText("12,480")).toBeOnTheScreen();
 });
@@ -44,7 +44,7 @@ it("acceptance 10, offline: Wallet shows cached balances and disables money acti
   fakeServer.respond("GET /home", () => DROP_CONNECTION);
 
   setNetworkConnected(false);
-  await press("Wallet", "tab");
+  await pressControl("Wallet", "tab");
 
   expect(await screen.findByText(/You're offline/)).toBeOnTheScreen();
   expect(screen.getByText(/^100\.00/)).toBeOnTheScreen();

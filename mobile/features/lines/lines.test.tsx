@@ -2,7 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { createHome, getFutureTime } from "@/test/factories";
 import { fakeServer, HttpError } from "@/test/fakeServer";
-import { fillField, press, relaunchApp, renderApp } from "@/test/renderApp";
+import { fillField, pressControl, relaunchApp, renderApp } from "@/test/renderApp";
 
 const MSISDN = "+992907654321";
 const primaryHome = createHome();
@@ -18,8 +18,8 @@ function respondForLinkedLine(answer: () => unknown): void {
 
 async function switchToLinkedLine(): Promise<void> {
   await screen.findByText("12,480");
-  await press(/^Switch line/);
-  await press(/^Zarina/, "radio");
+  await pressControl(/^Switch line/);
+  await pressControl(/^Zarina/, "radio");
 }
 
 beforeEach(() => {
@@ -71,7 +71,7 @@ it("adds a line by its code and makes it active", async () => {
   await renderApp("/lines/add");
   await fillField("Phone number", "90 765 43 21");
   await fillField("Name (optional)", "Zarina ");
-  await press("Get code");
+  await pressControl("Get code");
 
   await fillField("6-digit code", "123456");
 
@@ -92,10 +92,10 @@ it("offers no Add line at the limit", async () => {
 it("keeps the typed name when renaming fails", async () => {
   fakeServer.refuse(`PATCH /lines/${MSISDN}`, 500, "internal_server_error", "Try again.");
   await renderApp("/lines");
-  await press("Options for Zarina");
+  await pressControl("Options for Zarina");
   await fillField("Name", "Sister");
 
-  await press("Save");
+  await pressControl("Save");
 
   expect(await screen.findByText("Try again.")).toBeOnTheScreen();
   expect(screen.getByLabelText("Name")).toHaveDisplayValue("Sister");
@@ -106,11 +106,11 @@ it("removes a line only after confirmation", async () => {
     fakeServer.respond("GET /lines", { items: [primaryHome.line], maxCount: 5 }),
   );
   await renderApp("/lines");
-  await press("Options for Zarina");
-  await press("Remove line");
+  await pressControl("Options for Zarina");
+  await pressControl("Remove line");
   expect(fakeServer.listRequests(`DELETE /lines/${MSISDN}`)).toHaveLength(0);
 
-  await press("Remove");
+  await pressControl("Remove");
 
   await waitFor(() => expect(screen.queryByText("Zarina")).not.toBeOnTheScreen());
 });

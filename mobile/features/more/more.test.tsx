@@ -3,7 +3,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { storedAppearance } from "@/context/preferences";
 import { createHome, getFutureTime } from "@/test/factories";
 import { fakeServer } from "@/test/fakeServer";
-import { fillField, press, renderApp } from "@/test/renderApp";
+import { fillField, pressControl, renderApp } from "@/test/renderApp";
 
 const PROFILE = { name: null, email: null, language: "en" };
 const DEVICE = { platform: "android", lastSeen: "2020-03-05T04:12:00Z" };
@@ -18,10 +18,10 @@ beforeEach(() => {
 it("shows the name after it is saved", async () => {
   fakeServer.respond("PATCH /profile", ({ body }) => ({ ...PROFILE, ...body }));
   await renderApp("/profile");
-  await press("Name, Not set");
+  await pressControl("Name, Not set");
   await fillField("First and last name", "Фарид Раҳимов ");
 
-  await press("Save");
+  await pressControl("Save");
 
   expect(await screen.findByRole("button", { name: "Name, Фарид Раҳимов" })).toBeOnTheScreen();
 });
@@ -30,7 +30,7 @@ it("names the problem with an invalid email address and sends nothing", async ()
   await renderApp("/profile/email");
   await fillField("Email address", "farid@");
 
-  await press("Get code");
+  await pressControl("Get code");
 
   expect(await screen.findByText(/like name@example\.com/)).toBeOnTheScreen();
   expect(fakeServer.listRequests("POST /profile/email/otp")).toHaveLength(0);
@@ -40,9 +40,9 @@ it("shows the email address once its code is entered", async () => {
   fakeServer.respond("POST /profile/email/otp", { resendAt: getFutureTime(60) });
   fakeServer.respond("PUT /profile/email", ({ body }) => ({ ...PROFILE, email: body.email }));
   await renderApp("/profile");
-  await press(/^Email/);
+  await pressControl(/^Email/);
   await fillField("Email address", " Farid@Example.com");
-  await press("Get code");
+  await pressControl("Get code");
 
   await fillField("6-digit code", "123456");
 
@@ -57,18 +57,18 @@ it.each([
   fakeServer.respond(route, () => fakeServer.respond("GET /devices", { items: [CURRENT_DEVICE] }));
   await renderApp("/devices");
   await screen.findByText("Last seen 5 March 2020 at 09:12");
-  await press(label);
+  await pressControl(label);
 
-  await press("Sign out now");
+  await pressControl("Sign out now");
 
   await waitFor(() => expect(screen.queryByText("Redmi 12")).not.toBeOnTheScreen());
 });
 
 it("stores the chosen appearance", async () => {
   await renderApp("/more");
-  await press(/^Appearance/);
+  await pressControl(/^Appearance/);
 
-  await press("Dark", "radio");
+  await pressControl("Dark", "radio");
 
   expect(storedAppearance.get()).toBe("dark");
 });

@@ -4,7 +4,7 @@ import { changeLanguage } from "@/context/preferences";
 import { createHome, getFutureTime } from "@/test/factories";
 import { fakeServer } from "@/test/fakeServer";
 import { createFakeServices } from "@/test/fakeServices";
-import { press, renderApp } from "@/test/renderApp";
+import { pressControl, renderApp } from "@/test/renderApp";
 
 const NOTIFICATION = {
   id: "notification-1",
@@ -52,7 +52,7 @@ it("gives the reason before the system prompt, then registers the token", async 
   await screen.findByText("Stay up to date");
   expect(services.push.requestPermission).not.toHaveBeenCalled();
 
-  await press("Turn on notifications");
+  await pressControl("Turn on notifications");
 
   await waitFor(() =>
     expect(fakeServer.listRequests("PUT /push-token")[0]?.body).toEqual({ token: "token-1" }),
@@ -72,7 +72,7 @@ it("lists notifications and links to Settings while the permission is denied", a
 it("opens a notification from the inbox and marks it read", async () => {
   await renderApp("/notifications");
 
-  await press(/^Unread, New sign-in/);
+  await pressControl(/^Unread, New sign-in/);
 
   expect(await screen.findByText("Privacy policy")).toBeOnTheScreen();
   await waitFor(() =>

@@ -64,14 +64,14 @@ export function ConfirmationSheet({
 
   function renderButton(currentQuote: Quote): ReactElement {
     const isLoading = isBusy || quote.isLoading;
-    const accept = (): void => confirmation.accept(currentQuote);
-    if (isOutcomeUnknown) return <Button label={t("common.retry")} onPress={accept} />;
+    const acceptCurrentQuote = (): void => confirmation.acceptQuote(currentQuote);
+    if (isOutcomeUnknown) return <Button label={t("common.retry")} onPress={acceptCurrentQuote} />;
     return (
       <Button
         label={isExpired ? t("payment.requote") : describeAction(currentQuote)}
         isLoading={isLoading}
         isDisabled={!isOnline || quote.isShortOfFunds}
-        onPress={isExpired ? quote.refetch : accept}
+        onPress={isExpired ? quote.refetch : acceptCurrentQuote}
       />
     );
   }
@@ -128,7 +128,7 @@ export function ConfirmationSheet({
   }
 
   return (
-    <Sheet isOpen={isOpen} onClose={confirmation.close} isLocked={isBusy}>
+    <Sheet isOpen={isOpen} onClose={confirmation.closeSheet} isLocked={isBusy}>
       {shownQuote ? (
         renderStep(shownQuote)
       ) : (

@@ -13,7 +13,7 @@ import {
   advanceTime,
   enableTimeControl,
   fillField,
-  press,
+  pressControl,
   relaunchApp,
   renderApp,
 } from "@/test/renderApp";
@@ -31,8 +31,8 @@ async function fillElectricityForm(amount = "40") {
 
 async function payElectricity() {
   const services = await fillElectricityForm();
-  await press("Confirm");
-  await press(/^Pay 41\.00/);
+  await pressControl("Confirm");
+  await pressControl(/^Pay 41\.00/);
   return services;
 }
 
@@ -58,9 +58,9 @@ it("acceptance 4, utility payment: 40 with a fee of 1 leaves 59 of 100", async (
   await payElectricity();
 
   expect(await screen.findByText("2701-0048-2913")).toBeOnTheScreen();
-  await press("Done");
+  await pressControl("Done");
   expect(await screen.findByRole("button", { name: "Wallet 59.00" })).toBeOnTheScreen();
-  await press("History", "tab");
+  await pressControl("History", "tab");
   expect(await screen.findByRole("button", { name: /^Electricity, Utilities/ })).toBeOnTheScreen();
 });
 
@@ -90,7 +90,7 @@ it("warns about a recent equal payment", async () => {
   fakeServer.respond("POST /quotes", createQuote({ duplicatePaidAt: "2027-01-10T09:32:00Z" }));
   await fillElectricityForm();
 
-  await press("Confirm");
+  await pressControl("Confirm");
 
   expect(await screen.findByText("You already sent this amount here at 14:32.")).toBeOnTheScreen();
 });
@@ -110,7 +110,7 @@ it("retries an unanswered payment with the same idempotency key", async () => {
   await screen.findByText(/We didn't get an answer/);
   fakeServer.respond("POST /payments", createTransaction());
 
-  await press("Retry");
+  await pressControl("Retry");
 
   await screen.findByText("Paid");
   const keys = fakeServer
@@ -137,7 +137,7 @@ it.each([
 it("shares the receipt as a PDF without the wallet's balance", async () => {
   const { documents } = await payElectricity();
 
-  await press("Share");
+  await pressControl("Share");
 
   await waitFor(() => expect(documents.sharePdf).toHaveBeenCalled());
   const { html } = documents.sharePdf.mock.calls[0][0];

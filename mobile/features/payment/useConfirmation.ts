@@ -18,10 +18,10 @@ interface Confirmation {
   error: ApiError | null;
   isBusy: boolean;
   isOutcomeUnknown: boolean;
-  accept(quote: Quote): void;
+  acceptQuote(quote: Quote): void;
   submit(quote: Quote, credentials: Credentials): Promise<unknown>;
   resendOtp(quote: Quote): Promise<OtpChallenge>;
-  close(): void;
+  closeSheet(): void;
 }
 
 function isCredentialError(error: ApiError): boolean {
@@ -69,7 +69,7 @@ export function useConfirmation(quoteQuery: QuoteQuery, onClose: () => void): Co
     isOutcomeUnknown || submission.isPending ? submission.variables.quote : undefined;
   const authorizationStep = unauthorizedQuote?.requiresOtp ? "otp" : "pin";
 
-  function accept(quote: Quote): void {
+  function acceptQuote(quote: Quote): void {
     playTapHaptic();
     setError(null);
     // A retry must send what the unanswered request sent.
@@ -79,7 +79,7 @@ export function useConfirmation(quoteQuery: QuoteQuery, onClose: () => void): Co
     else submission.mutate({ quote, credentials: {} });
   }
 
-  function close(): void {
+  function closeSheet(): void {
     abandonSubmissions();
     submission.reset();
     setUnauthorizedQuote(undefined);
@@ -94,9 +94,9 @@ export function useConfirmation(quoteQuery: QuoteQuery, onClose: () => void): Co
     error,
     isBusy: submission.isPending || otpRequest.isPending,
     isOutcomeUnknown,
-    accept,
+    acceptQuote,
     submit: (quote, credentials) => submission.mutateAsync({ quote, credentials }),
     resendOtp: otpRequest.mutateAsync,
-    close,
+    closeSheet,
   };
 }

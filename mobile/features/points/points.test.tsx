@@ -2,7 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { createHome, MSISDN } from "@/test/factories";
 import { fakeServer } from "@/test/fakeServer";
-import { press, relaunchApp, renderApp } from "@/test/renderApp";
+import { pressControl, relaunchApp, renderApp } from "@/test/renderApp";
 
 const EXCHANGE_ROUTE = `POST /lines/${MSISDN}/points/exchanges`;
 const REWARD = { type: "data", validityDays: 30, available: true };
@@ -12,8 +12,8 @@ const REWARDS = [
 ];
 
 async function exchangeReward(): Promise<void> {
-  await press("Exchange");
-  await press("Exchange 500 points");
+  await pressControl("Exchange");
+  await pressControl("Exchange 500 points");
 }
 
 function countDistinctKeys(): number {
@@ -80,10 +80,10 @@ it("groups the history by month and filters it", async () => {
     nextCursor: null,
   }));
   await renderApp("/points");
-  await press("History", "tab");
+  await pressControl("History", "tab");
   await screen.findByText("January 2027");
 
-  await press("Earned", "radio");
+  await pressControl("Earned", "radio");
 
   expect(await screen.findByText("December 2026")).toBeOnTheScreen();
   expect(screen.queryByText("January 2027")).toBeNull();

@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { createHome, createQuote, createTransaction, getFutureTime } from "@/test/factories";
 import { fakeServer } from "@/test/fakeServer";
-import { fillField, press, renderApp } from "@/test/renderApp";
+import { fillField, pressControl, renderApp } from "@/test/renderApp";
 
 jest.mock("expo-camera", () => jest.requireActual("@/test/cameraMock"));
 
@@ -37,7 +37,7 @@ it("sends the scanned text to the server unchanged", async () => {
 it("navigates once for many frames, and scans again after going back", async () => {
   await scanCode(5);
 
-  await press("Back");
+  await pressControl("Back");
 
   expect(await screen.findByText("Point at the shop's QR code")).toBeOnTheScreen();
   await scanCode();
@@ -53,8 +53,8 @@ it("pays a fixed amount with the one-time code", async () => {
   await scanCode();
   expect(screen.queryByLabelText("Amount")).toBeNull();
 
-  await press("Confirm");
-  await press(/^Pay 41\.00/);
+  await pressControl("Confirm");
+  await pressControl(/^Pay 41\.00/);
   await fillField("6-digit code", "475939");
 
   expect(await screen.findByRole("heading", { name: "Paid" })).toBeOnTheScreen();

@@ -9,7 +9,7 @@ import {
   TEMPLATE,
 } from "@/test/factories";
 import { fakeServer } from "@/test/fakeServer";
-import { fillField, press, renderApp } from "@/test/renderApp";
+import { fillField, pressControl, renderApp } from "@/test/renderApp";
 
 const FAILED_SCHEDULE = createSchedule({
   status: "failed",
@@ -50,8 +50,8 @@ it("pays a failed run through the payment flow", async () => {
   fakeServer.respond("POST /payments", createTransaction());
   await renderApp("/schedules");
 
-  await press("Pay now");
-  await press(/^Pay 41\.00/);
+  await pressControl("Pay now");
+  await pressControl(/^Pay 41\.00/);
 
   expect(await screen.findByText("Paid")).toBeOnTheScreen();
 });
@@ -64,7 +64,7 @@ it("resumes a failed schedule", async () => {
   });
   await renderApp("/schedules");
 
-  await press("Resume");
+  await pressControl("Resume");
 
   expect(await screen.findByText("Active")).toBeOnTheScreen();
 });
@@ -72,11 +72,11 @@ it("resumes a failed schedule", async () => {
 it("makes a past payment automatic, with a maximum for its full bill", async () => {
   fakeServer.respond("POST /schedules", createSchedule());
   await renderApp("/transactions/transaction-1");
-  await press("Make automatic");
-  await press("Full bill", "tab");
+  await pressControl("Make automatic");
+  await pressControl("Full bill", "tab");
   await fillField("Pay bills up to", "300,5");
 
-  await press("Save");
+  await pressControl("Save");
 
   await screen.findByText("Recurring payment saved");
   expect(fakeServer.listRequests("POST /schedules")[0]?.body).toMatchObject({
@@ -90,7 +90,7 @@ it("opens a saved payment with its amount due", async () => {
   await renderApp("/wallet");
   await screen.findByText("Due 64.20");
 
-  await press(/^Flat/);
+  await pressControl(/^Flat/);
 
   expect(await screen.findByLabelText("Amount")).toHaveDisplayValue("64.20");
 });
@@ -100,7 +100,7 @@ it("renames a saved payment", async () => {
   await renderApp("/templates/edit?templateId=template-1");
   await fillField("Name", " Dacha ");
 
-  await press("Save");
+  await pressControl("Save");
 
   await waitFor(() =>
     expect(fakeServer.listRequests("PUT /templates/template-1")[0]?.body).toMatchObject({

@@ -6,7 +6,7 @@ import { storedIsAppLockEnabled } from "@/hooks/useAppLock";
 import { createHome, getFutureTime, MSISDN } from "@/test/factories";
 import { fakeServer, HttpError } from "@/test/fakeServer";
 import { createFakeServices } from "@/test/fakeServices";
-import { fillField, press, renderApp } from "@/test/renderApp";
+import { fillField, pressControl, renderApp } from "@/test/renderApp";
 import { storeAccountJson } from "@/test/storage";
 
 const EMPTY_ACCOUNT = { balance: "0.00", cashbackBalance: "0.00", hasPendingTransactions: false };
@@ -36,8 +36,8 @@ describe("a new session", () => {
       throw new HttpError(403, "pin_confirmation_required", "Enter your wallet PIN.");
     });
     await renderApp("/close-account");
-    await press("Close account");
-    await press("Close for good");
+    await pressControl("Close account");
+    await pressControl("Close for good");
     await screen.findByLabelText("Enter your PIN");
   });
 
@@ -49,7 +49,7 @@ describe("a new session", () => {
   });
 
   it("shows the refusal when the PIN entry is cancelled", async () => {
-    await press("Cancel");
+    await pressControl("Cancel");
 
     expect(await screen.findByText("Enter your wallet PIN.")).toBeOnTheScreen();
     expect(countRequests("DELETE /account")).toBe(1);
@@ -81,7 +81,7 @@ describe("a restricted session", () => {
   it("gets Home after the PIN", async () => {
     await renderApp();
 
-    await press("Unlock now with PIN");
+    await pressControl("Unlock now with PIN");
     await fillField("Enter your PIN", "480215");
 
     expect(await screen.findByRole("button", { name: /^Wallet \d/ })).toBeOnTheScreen();
@@ -97,7 +97,7 @@ describe("the app lock", () => {
     await screen.findByText("Navo is locked");
     expect(screen.queryByRole("tab", { name: /^Home/ })).not.toBeOnTheScreen();
 
-    await press("Unlock");
+    await pressControl("Unlock");
 
     expect(await screen.findByRole("tab", { name: /^Home/ })).toBeOnTheScreen();
   });
@@ -155,7 +155,7 @@ it("starts a PIN reset with the code, and shows its wait", async () => {
   fakeServer.respond("POST /pin/reset", { effectiveAt: getFutureTime(24 * 3600 - 30) });
   await renderApp("/pin-reset");
 
-  await press("Choose a new PIN");
+  await pressControl("Choose a new PIN");
   await fillField("Choose a new PIN", "915274");
   await fillField("Repeat the PIN", "915274");
   await fillField("6-digit code", "123456");

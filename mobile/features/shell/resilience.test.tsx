@@ -6,7 +6,7 @@ import { storedSubmissions } from "@/features/payment/submissions";
 import { createHome, createQuote, getFutureTime, MSISDN, TOKENS } from "@/test/factories";
 import { fakeServer } from "@/test/fakeServer";
 import { createFakeServices } from "@/test/fakeServices";
-import { press, renderApp, renderSignedOutApp } from "@/test/renderApp";
+import { pressControl, renderApp, renderSignedOutApp } from "@/test/renderApp";
 import { storeAccountJson } from "@/test/storage";
 import { getServerTime, recordServerTime } from "@/utils/clock";
 
@@ -50,7 +50,7 @@ it("recovers from a render error", async () => {
   await screen.findByRole("button", { name: /^Reload/ });
   fakeServer.respond("GET /home", createHome());
 
-  await press(/^Reload/);
+  await pressControl(/^Reload/);
 
   expect(await screen.findByRole("button", HOME_BUTTON)).toBeOnTheScreen();
   errorLog.mockRestore();

@@ -11,7 +11,13 @@ import {
 } from "@/test/factories";
 import { DROP_CONNECTION, fakeServer } from "@/test/fakeServer";
 import { createFakeServices } from "@/test/fakeServices";
-import { advanceTime, enableTimeControl, fillField, press, renderApp } from "@/test/renderApp";
+import {
+  advanceTime,
+  enableTimeControl,
+  fillField,
+  pressControl,
+  renderApp,
+} from "@/test/renderApp";
 
 jest.mock("expo-camera", () => jest.requireActual("@/test/cameraMock"));
 
@@ -37,11 +43,11 @@ function createForeignQuote(id: string, rate: string, amount: string): Quote {
 async function openConfirmation() {
   await renderApp("/transfer?amount=40");
   await fillField(RECIPIENT_FIELD, "4242424242424242");
-  await press("Confirm");
+  await pressControl("Confirm");
 }
 
 async function sendWithPin() {
-  await press(/^Send 41\.00/);
+  await pressControl(/^Send 41\.00/);
   await fillField("Enter your PIN", PIN);
 }
 
@@ -63,7 +69,7 @@ it("acceptance 7, number scanner: the first valid number fills the recipient", a
     .mockResolvedValue("Tel: 90-765-43-21");
   await renderApp("/transfer?amount=40", services);
 
-  await press("Scan a number");
+  await pressControl("Scan a number");
 
   expect(await screen.findByText("Z. Rahimova · Navo wallet")).toBeOnTheScreen();
   expect(screen.getByLabelText(RECIPIENT_FIELD)).toHaveDisplayValue("90 765 4321");
@@ -84,7 +90,7 @@ it("offers a top-up for a number without a wallet", async () => {
   fakeServer.refuse("POST /recipients/lookup", 422, "recipient_not_found", "No wallet.");
   await renderApp("/transfer?msisdn=%2B992907654321");
 
-  await press("Top up this phone");
+  await pressControl("Top up this phone");
 
   expect(await screen.findByLabelText("Phone number")).toHaveDisplayValue("90 765 4321");
 });
@@ -108,7 +114,7 @@ it("retries an unanswered transfer with the same key and PIN", async () => {
   await sendWithPin();
   await screen.findByText(/Retrying is safe/);
 
-  await press("Retry");
+  await pressControl("Retry");
 
   await screen.findByRole("heading", { name: "Sent" });
   const [first, second] = fakeServer.listRequests("POST /transfers");
@@ -123,7 +129,7 @@ it("shows the new rate before an expired foreign quote can be sent", async () =>
   fakeServer.respond("POST /quotes", () => createForeignQuote("quote-2", "14.00", "560"));
 
   await advanceTime(61_000);
-  await press("Get the new price");
+  await pressControl("Get the new price");
 
   expect(await screen.findAllByText(/^560\sJPY/)).not.toHaveLength(0);
   await sendWithPin();
@@ -136,8 +142,8 @@ it("sends to a recent card by its token", async () => {
   fakeServer.respond("GET /recipients/recent", [{ id: "1", counterparty: "Card", destination }]);
   await renderApp("/transfer?amount=40");
 
-  await press("Visa •••• 9021", "radio");
-  await press("Confirm");
+  await pressControl("Visa •••• 9021", "radio");
+  await pressControl("Confirm");
 
   expect(fakeServer.listRequests("POST /quotes")[0]?.body.destination).toEqual({
     type: "card",

@@ -2,7 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { createHome, getFutureTime, MSISDN } from "@/test/factories";
 import { fakeServer } from "@/test/fakeServer";
-import { press, renderApp } from "@/test/renderApp";
+import { pressControl, renderApp } from "@/test/renderApp";
 
 import { formatRangeEnd, HOUR_MS } from "./usageRange";
 
@@ -22,8 +22,8 @@ const USAGE = {
 async function pickStart(time: number): Promise<number> {
   const { datePicker } = await renderApp("/usage");
   datePicker.openPicker.mockImplementation(({ onChange }) => onChange(new Date(time)));
-  await press(/^Period, /);
-  await press(new RegExp(`^${formatRangeEnd(Date.now() - 72 * HOUR_MS).split(",")[0]}`));
+  await pressControl(/^Period, /);
+  await pressControl(new RegExp(`^${formatRangeEnd(Date.now() - 72 * HOUR_MS).split(",")[0]}`));
   return Number(datePicker.openPicker.mock.calls[0]?.[0].minimumDate);
 }
 
@@ -46,7 +46,7 @@ it("requests the picked range", async () => {
   const start = new Date(Date.now() - 5 * HOUR_MS);
   await pickStart(start.getTime());
 
-  await press("Show usage");
+  await pressControl("Show usage");
 
   await waitFor(() =>
     expect(fakeServer.listRequests("GET /usage").at(-1)?.query).toEqual({
@@ -58,7 +58,7 @@ it("requests the picked range", async () => {
 it("acceptance 9, usage detail: Download PDF opens the share sheet", async () => {
   const { documents } = await renderApp("/usage");
 
-  await press("Download PDF");
+  await pressControl("Download PDF");
 
   await waitFor(() => expect(documents.sharePdf).toHaveBeenCalled());
   expect(documents.sharePdf.mock.calls[0][0].html).toMatch(
@@ -70,7 +70,7 @@ it("filters the records by type", async () => {
   await renderApp("/usage");
   await screen.findByText("Mobile internet");
 
-  await press("Calls", "tab");
+  await pressControl("Calls", "tab");
 
   expect(screen.getByText("+992 93 555 0144")).toBeOnTheScreen();
   expect(screen.queryByText("Mobile internet")).toBeNull();
