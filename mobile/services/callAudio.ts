@@ -1,9 +1,10 @@
-import { requireOptionalNativeModule } from "expo";
 import { type AudioPlayer, createAudioPlayer } from "expo-audio";
 import { File, Paths } from "expo-file-system";
 import InCallManager from "react-native-incall-manager";
 
 import { buildKeyTone } from "@/utils/keyTones";
+
+import { startOngoingCall, stopOngoingCall } from "./ongoingCall";
 
 export interface CallAudioService {
   startRingtone(): void;
@@ -17,13 +18,12 @@ export interface CallAudioService {
   playKeyTone(key: string): void;
 }
 
-const VIBRATION_PATTERN_MS = [0, 800, 1200, 800, 1200, 800];
-const LOOP_UNTIL_STOPPED = -1;
-
-// modules/ongoing-call exists only on Android; iOS uses the `audio` background mode.
-const ongoingCall = requireOptionalNativeModule<{ start(title: string): void; stop(): void }>(
-  "OngoingCall",
-);
+// Android enforces this natively. A background app's timers do not run, so none could stop it.
+const MAX_RING_SECONDS = 45;
+// The pattern does not repeat, so it lists every 2 s cycle of pause and vibration.
+const VIBRATION_PATTERN_MS = Array.from({ length: Math.ceil(MAX_RING_SECONDS / 2) }, () => [
+  1200, 800,
+]).flat();
 
 let tonePlayer: AudioPlayer | undefined;
 
@@ -34,23 +34,28 @@ function releaseTonePlayer(): void {
 
 export const deviceCallAudioService: CallAudioService = {
   startRingtone: () =>
-    InCallManager.startRingtone("_DEFAULT_", VIBRATION_PATTERN_MS, "default", LOOP_UNTIL_STOPPED),
+    InCallManager.startRingtone("_DEFAULT_", VIBRATION_PATTERN_MS, "default", MAX_RING_SECONDS),
   stopRingtone: () => InCallManager.stopRingtone(),
-  startRingback: () => InCallManager.startRingback("_DTMF_"),
+  // assets/incallmanager_ringback.mp3. For "_DTMF_", iOS would play the Marimba ringtone.
+  startRingback: () => InCallManager.startRingback("_BUNDLE_"),
   stopRingback: () => InCallManager.stopRingback(),
 
   startSession(notificationTitle) {
     InCallManager.start({ media: "audio" });
-    ongoingCall?.start(notificationTitle);
+    startOngoingCall(notificationTitle);
   },
 
   stopSession() {
     releaseTonePlayer();
-    ongoingCall?.stop();
+    stopOngoingCall();
     InCallManager.stop();
   },
 
-  setSpeakerOn: (isOn) => InCallManager.setForceSpeakerphoneOn(isOn),
+  setSpeakerOn(isOn) {
+    // On Android, false forces the earpiece: it bypasses Bluetooth, and fails with a wired headset.
+    // @ts-expect-error -- the types omit null, which the README documents as the default route
+    InCallManager.setForceSpeakerphoneOn(isOn ? true : null);
+  },
 
   playKeyTone(key) {
     const file = new File(Paths.cache, `key-tone-${key.charCodeAt(0)}.wav`);

@@ -1,3 +1,4 @@
+import { PermissionsAndroid, Platform } from "react-native";
 import { mediaDevices, permissions, RTCPeerConnection } from "react-native-webrtc";
 
 export interface SessionDescription {
@@ -42,9 +43,18 @@ export interface WebRtcService {
   openMicrophone(): Promise<Microphone | null>;
 }
 
+const ANDROID_12_API_LEVEL = 31;
+
+/** The audio session uses a Bluetooth headset only with this permission. A call works without it. */
+async function requestBluetoothPermission(): Promise<void> {
+  if (Platform.OS !== "android" || Platform.Version < ANDROID_12_API_LEVEL) return;
+  await PermissionsAndroid.request("android.permission.BLUETOOTH_CONNECT");
+}
+
 export const deviceWebRtcService: WebRtcService = {
   async openMicrophone() {
     if (!(await permissions.request({ name: "microphone" }))) return null;
+    await requestBluetoothPermission();
     const stream = await mediaDevices.getUserMedia({ audio: true });
     return {
       createConnection({ iceServers, onCandidate, onStateChange }) {

@@ -1,3 +1,4 @@
+import { PermissionsAndroid, Platform } from "react-native";
 import { mediaDevices, permissions, RTCPeerConnection } from "react-native-webrtc";
 
 import { deviceWebRtcService } from "./webRtc";
@@ -10,8 +11,12 @@ jest.mock("react-native-webrtc", () => ({
 
 const track = { enabled: true, stop: jest.fn() };
 const stream = { getAudioTracks: () => [track], release: jest.fn() };
+const requestAndroidPermission = jest.spyOn(PermissionsAndroid, "request");
+const getPlatformVersion = jest.spyOn(Platform, "Version", "get");
 
 beforeEach(() => {
+  requestAndroidPermission.mockReset().mockResolvedValue("granted");
+  getPlatformVersion.mockReturnValue(31);
   jest.mocked(permissions.request).mockResolvedValue(true);
   jest
     .mocked<(constraints: object) => Promise<object>>(mediaDevices.getUserMedia)
@@ -22,6 +27,25 @@ it("resolves with null when the permission is denied", async () => {
   jest.mocked(permissions.request).mockResolvedValue(false);
 
   expect(await deviceWebRtcService.openMicrophone()).toBeNull();
+});
+
+it.each([
+  [30, false],
+  [31, true],
+])("at API level %i, asks Android for Bluetooth: %s", async (apiLevel, isAsked) => {
+  getPlatformVersion.mockReturnValue(apiLevel);
+
+  await deviceWebRtcService.openMicrophone();
+
+  expect(requestAndroidPermission.mock.calls).toEqual(
+    isAsked && Platform.OS === "android" ? [["android.permission.BLUETOOTH_CONNECT"]] : [],
+  );
+});
+
+it("opens the microphone when Bluetooth is refused", async () => {
+  requestAndroidPermission.mockResolvedValue("denied");
+
+  expect(await deviceWebRtcService.openMicrophone()).not.toBeNull();
 });
 
 it("sends the track, and reports candidates without the end marker", async () => {
