@@ -25,6 +25,9 @@ export interface ContactsService {
   addChangeListener(listener: () => void): () => void;
 }
 
+// Android reports every row that an account sync writes, and each report rereads all contacts.
+const CHANGE_DEBOUNCE_MS = 1000;
+
 function convertPermission(response: ContactsPermissionResponse): ContactsPermission {
   if (response.granted) return response.accessPrivileges === "limited" ? "limited" : "granted";
   return response.status === "denied" && !response.canAskAgain ? "denied" : "undetermined";
@@ -45,7 +48,14 @@ export const deviceContactsService: ContactsService = {
   },
 
   addChangeListener(listener) {
-    const subscription = addContactsChangeListener(listener);
-    return () => subscription.remove();
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const subscription = addContactsChangeListener(() => {
+      clearTimeout(timer);
+      timer = setTimeout(listener, CHANGE_DEBOUNCE_MS);
+    });
+    return () => {
+      clearTimeout(timer);
+      subscription.remove();
+    };
   },
 };

@@ -14,6 +14,8 @@ jest.mock("expo-screen-capture", () => ({
   preventScreenCaptureAsync: jest.fn(),
 }));
 
+beforeEach(() => jest.clearAllMocks());
+
 it.each([
   [LocalAuthentication.SecurityLevel.NONE, false],
   [LocalAuthentication.SecurityLevel.SECRET, true],
@@ -21,6 +23,16 @@ it.each([
   jest.mocked(LocalAuthentication.getEnrolledLevelAsync).mockResolvedValue(level);
 
   expect(await deviceSecurityService.canAuthenticate()).toBe(expected);
+});
+
+it("prompts with the given texts and leaves the passcode fallback on", async () => {
+  jest.mocked(LocalAuthentication.authenticateAsync).mockResolvedValue({ success: true });
+
+  expect(await deviceSecurityService.authenticate("Unlock", "Cancel")).toBe(true);
+  expect(LocalAuthentication.authenticateAsync).toHaveBeenCalledWith({
+    promptMessage: "Unlock",
+    cancelLabel: "Cancel",
+  });
 });
 
 it("reports a cancelled prompt as a failure", async () => {
@@ -37,4 +49,12 @@ it("hides the app switcher's preview with the call that the platform has", async
   const isIos = Platform.OS === "ios";
   expect(ScreenCapture.enableAppSwitcherProtectionAsync).toHaveBeenCalledTimes(isIos ? 1 : 0);
   expect(ScreenCapture.preventScreenCaptureAsync).toHaveBeenCalledTimes(isIos ? 0 : 1);
+});
+
+it("uses a new key on each Android call, so that a recreated activity is protected", async () => {
+  await deviceSecurityService.hideInAppSwitcher();
+  await deviceSecurityService.hideInAppSwitcher();
+
+  const keys = jest.mocked(ScreenCapture.preventScreenCaptureAsync).mock.calls.map(([key]) => key);
+  expect(new Set(keys).size).toBe(Platform.OS === "ios" ? 0 : 2);
 });

@@ -1,3 +1,4 @@
+import { randomUUID } from "expo-crypto";
 import * as LocalAuthentication from "expo-local-authentication";
 import * as ScreenCapture from "expo-screen-capture";
 import { Platform } from "react-native";
@@ -18,8 +19,9 @@ export const deviceSecurityService: DeviceSecurityService = {
   authenticate: async (promptMessage, cancelLabel) =>
     (await LocalAuthentication.authenticateAsync({ promptMessage, cancelLabel })).success,
   // Android blanks the preview only with FLAG_SECURE, which also blocks screenshots.
+  // A recreated activity needs the flag again, and the module ignores a key that it has seen.
   hideInAppSwitcher: () =>
     Platform.OS === "ios"
       ? ScreenCapture.enableAppSwitcherProtectionAsync(FULL_BLUR_INTENSITY)
-      : ScreenCapture.preventScreenCaptureAsync(),
+      : ScreenCapture.preventScreenCaptureAsync(randomUUID()),
 };

@@ -34,7 +34,23 @@ export async function shrinkPhoto({
     context.resize(width > height ? { width: MAX_SIDE } : { height: MAX_SIDE });
   }
   const image = await context.renderAsync();
-  return image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  // Both hold native bitmaps, which would otherwise wait for garbage collection.
+  context.release();
+  image.release();
+  return result;
+}
+
+async function takePhoto(): Promise<ImagePicker.ImagePickerResult | "denied"> {
+  if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) return "denied";
+  try {
+    return await ImagePicker.launchCameraAsync();
+  } catch (error) {
+    // Below Android 10 the picker also asks for storage, and throws when that is refused.
+    const code = error instanceof Error && "code" in error && error.code;
+    if (code === "ERR_USER_REJECTED_PERMISSIONS") return "denied";
+    throw error;
+  }
 }
 
 // Not the cache directory, which the system may empty while a photo waits to be sent.
@@ -46,18 +62,23 @@ function getPhotoFile(id: string): File {
   return new File(getOutboxDirectory(), id);
 }
 
+function deleteFile(file: File): void {
+  if (file.exists) file.delete();
+}
+
 export const devicePhotoService: PhotoService = {
   async pickPhoto(source) {
     // The system's library picker needs no permission.
-    const isCamera = source === "camera";
-    if (isCamera && !(await ImagePicker.requestCameraPermissionsAsync()).granted) return "denied";
-    const result = await (isCamera
-      ? ImagePicker.launchCameraAsync()
+    const result = await (source === "camera"
+      ? takePhoto()
       : ImagePicker.launchImageLibraryAsync());
+    if (result === "denied") return result;
     const asset = result.assets?.[0];
     if (!asset) return "cancelled";
 
     const { uri, width, height } = await shrinkPhoto(asset);
+    // The picker's copy in the cache directory, which has the full size and the location tags.
+    deleteFile(new File(asset.uri));
     const id = `${randomUUID()}.jpg`;
     getOutboxDirectory().create({ idempotent: true });
     await new File(uri).move(getPhotoFile(id));
@@ -71,10 +92,7 @@ export const devicePhotoService: PhotoService = {
     return part as unknown as Blob; // React Native's FormData takes this where the web's takes a Blob.
   },
 
-  deletePhoto(id) {
-    const file = getPhotoFile(id);
-    if (file.exists) file.delete();
-  },
+  deletePhoto: (id) => deleteFile(getPhotoFile(id)),
 
   async erasePhotos() {
     const directory = getOutboxDirectory();
