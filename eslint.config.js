@@ -73,6 +73,7 @@ module.exports = defineConfig([
               message: "Import lucide-react-native/icons/<name>; the root adds 2 MB.",
               allowTypeImports: true,
             },
+            { name: "zod", message: "Import zod/v3; Metro cannot prune version 4's 380 KB." },
           ],
         },
       ],

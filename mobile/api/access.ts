@@ -1,6 +1,6 @@
 /** Refusals that any request can get, and that the app answers in one place. */
 import { Platform } from "react-native";
-import { z } from "zod";
+import { z } from "zod/v3";
 import { create } from "zustand";
 
 import { defineStoredValue } from "@/utils/storage";

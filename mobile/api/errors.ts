@@ -1,5 +1,5 @@
 import { isAxiosError } from "axios";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { i18n } from "@/utils/i18n";
 

@@ -1,5 +1,5 @@
 /** The session's tokens: in memory, and in the token storage between launches. */
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import type { TokenStorage } from "@/services/tokenStorage";
 import { parseStoredJson } from "@/utils/storage";

@@ -1,5 +1,5 @@
 import { getLocales } from "expo-localization";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { refreshAccountData } from "@/api/queryClient";
 import { type Language, LANGUAGES } from "@/constants/market";

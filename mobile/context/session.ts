@@ -1,6 +1,6 @@
 /** Who is signed in, and everything that starts and ends with a session. */
 import { randomUUID } from "expo-crypto";
-import { z } from "zod";
+import { z } from "zod/v3";
 import { create } from "zustand";
 
 import { configureClient } from "@/api/client";

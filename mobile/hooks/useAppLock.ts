@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 import { AppState } from "react-native";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { defineStoredValue } from "@/utils/storage";
 

@@ -3,7 +3,7 @@
  * A value that does not match its schema reads as the default.
  */
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import type { ZodType } from "zod";
+import type { ZodType } from "zod/v3";
 import { createStore } from "zustand";
 
 const DEVICE_PREFIX = "navo:device:";

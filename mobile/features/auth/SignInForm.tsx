@@ -5,7 +5,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { Trans, useTranslation } from "react-i18next";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { requestOtp } from "@/api/generated/endpoints";
 import { awaitOtpDelivery } from "@/api/otp";

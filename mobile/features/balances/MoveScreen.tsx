@@ -5,7 +5,7 @@ import Wallet from "lucide-react-native/icons/wallet";
 import { type ReactElement, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { ListCard } from "@/components/Card";
 import { IconTile } from "@/components/IconTile";

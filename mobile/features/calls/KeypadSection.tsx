@@ -9,7 +9,7 @@ import Wifi from "lucide-react-native/icons/wifi";
 import { memo, type ReactElement, useCallback, useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { ListCard } from "@/components/Card";
 import { IconButton } from "@/components/IconButton";

@@ -2,7 +2,7 @@
 import { randomUUID } from "expo-crypto";
 import { openURL } from "expo-linking";
 import { Platform } from "react-native";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { convertToApiError } from "@/api/errors";
 import { addCellularCalls } from "@/api/generated/endpoints";

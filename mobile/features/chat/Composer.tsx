@@ -6,7 +6,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { IconButton } from "@/components/IconButton";
 import { Notice } from "@/components/Notice";

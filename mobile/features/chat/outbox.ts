@@ -1,6 +1,6 @@
 /** Messages that the server has not acknowledged. They are on disk before anything is sent. */
 import { randomUUID } from "expo-crypto";
-import { z } from "zod";
+import { z } from "zod/v3";
 import { create } from "zustand";
 
 import { connectivityStore, selectIsOnline } from "@/api/connectivity";
@@ -24,8 +24,8 @@ const attachmentSchema = z.object({
   counterparty: z.string(),
   total: z.string(),
   receiptNo: z.string().nullable(),
-  category: z.enum(TransactionCategory),
-  direction: z.enum(TransactionDirection),
+  category: z.nativeEnum(TransactionCategory),
+  direction: z.nativeEnum(TransactionDirection),
 });
 const outboxMessageSchema = z.object({
   clientId: z.string(),

@@ -1,6 +1,6 @@
 /** Finds which numbers use Navo. Only hashes of national numbers leave the phone. */
 import { CryptoDigestAlgorithm, digestStringAsync } from "expo-crypto";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { matchContacts } from "@/api/generated/endpoints";
 import { useSession } from "@/context/session";

@@ -8,7 +8,7 @@ import Trash from "lucide-react-native/icons/trash";
 import { type ReactElement, useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { removeVehicle, saveVehicle, useListVehicles } from "@/api/generated/endpoints";
 import { Button } from "@/components/Button";

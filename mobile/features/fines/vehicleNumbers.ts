@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { i18n } from "@/utils/i18n";
 
@@ -20,6 +20,7 @@ export const vehicleNumberSchema = z
       .toUpperCase()
       .replace(/[А-Я]/g, (letter) => LATIN_LETTERS[CYRILLIC_LETTERS.indexOf(letter)] ?? letter),
   )
-  .refine((number) => isPlate(number) || LICENCE_PATTERN.test(number), {
-    error: () => i18n.t("fines.numberInvalid"),
-  });
+  .refine(
+    (number) => isPlate(number) || LICENCE_PATTERN.test(number),
+    () => ({ message: i18n.t("fines.numberInvalid") }),
+  );

@@ -4,7 +4,7 @@ import ShieldCheck from "lucide-react-native/icons/shield-check";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { linkLine, requestLinkOtp } from "@/api/generated/endpoints";
 import { awaitOtpDelivery } from "@/api/otp";

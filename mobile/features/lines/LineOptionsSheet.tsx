@@ -3,7 +3,7 @@ import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { renameLine, unlinkLine } from "@/api/generated/endpoints";
 import type { Line } from "@/api/generated/endpoints.schemas";

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import type { Line } from "@/api/generated/endpoints.schemas";
 import { i18n } from "@/utils/i18n";

@@ -1,5 +1,5 @@
 import type { UseQueryResult } from "@tanstack/react-query";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { useGetHome } from "@/api/generated/endpoints";
 import type { Home } from "@/api/generated/endpoints.schemas";

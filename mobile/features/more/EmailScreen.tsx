@@ -3,7 +3,7 @@ import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { confirmEmail, getGetProfileQueryKey, requestEmailOtp } from "@/api/generated/endpoints";
 import { awaitOtpDelivery } from "@/api/otp";
@@ -22,10 +22,10 @@ import { showSuccessToast } from "@/utils/toasts";
 const MAX_EMAIL_LENGTH = 254;
 const formSchema = z.object({
   email: z
-    .string()
+    .string({ errorMap: () => ({ message: i18n.t("more.emailInvalid") }) })
     .trim()
     .toLowerCase()
-    .pipe(z.email({ error: () => i18n.t("more.emailInvalid") })),
+    .email(),
 });
 
 async function saveEmail(email: string, otp: string): Promise<void> {

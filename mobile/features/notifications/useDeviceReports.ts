@@ -1,7 +1,7 @@
 /** Tells the server the push token and the language when they change, so a launch sends neither. */
 import { useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { setPushToken, updateProfile } from "@/api/generated/endpoints";
 import { useServices } from "@/context/environment";

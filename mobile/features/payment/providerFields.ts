@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import type { ProviderField } from "@/api/generated/endpoints.schemas";
 import { i18n } from "@/utils/i18n";
@@ -6,7 +6,7 @@ import { formatNationalNumber, parseMsisdn } from "@/utils/phoneNumbers";
 
 export type FieldValues = Record<string, string>;
 
-function createFieldSchema(field: ProviderField): z.ZodType<string, string> {
+function createFieldSchema(field: ProviderField): z.ZodType<string> {
   const { label, example } = field;
   return z
     .string()
@@ -15,15 +15,14 @@ function createFieldSchema(field: ProviderField): z.ZodType<string, string> {
         ? (parseMsisdn(text) ?? "")
         : text.replace(/[\s-]/g, "").toUpperCase(),
     )
-    .refine((value) => new RegExp(`^(?:${field.regex})$`).test(value), {
-      error: () => i18n.t("providers.fieldInvalid", { label, example }),
-    });
+    .refine(
+      (value) => new RegExp(`^(?:${field.regex})$`).test(value),
+      () => ({ message: i18n.t("providers.fieldInvalid", { label, example }) }),
+    );
 }
 
 /** Normalizes and checks the values of a provider's fields. */
-export function createFieldValuesSchema(
-  fields: ProviderField[],
-): z.ZodType<FieldValues, FieldValues> {
+export function createFieldValuesSchema(fields: ProviderField[]): z.ZodType<FieldValues> {
   return z.object(Object.fromEntries(fields.map((field) => [field.key, createFieldSchema(field)])));
 }
 

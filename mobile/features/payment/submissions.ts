@@ -3,7 +3,7 @@
  * there until the server has said whether the quote has a transaction.
  */
 import { randomUUID } from "expo-crypto";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { convertToApiError } from "@/api/errors";
 import { cancelQuote, submitPayment, submitTransfer } from "@/api/generated/endpoints";

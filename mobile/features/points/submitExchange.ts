@@ -1,5 +1,5 @@
 import { randomUUID } from "expo-crypto";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { exchangePoints } from "@/api/generated/endpoints";
 import type { PointsExchange, Reward } from "@/api/generated/endpoints.schemas";

@@ -3,7 +3,7 @@ import { Redirect, useLocalSearchParams } from "expo-router";
 import { type ReactElement, useMemo } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { lookUpProviderAccount, useListProviders } from "@/api/generated/endpoints";
 import type { Provider } from "@/api/generated/endpoints.schemas";

@@ -5,7 +5,7 @@ import QrCode from "lucide-react-native/icons/qr-code";
 import type { ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { lookUpMerchant } from "@/api/generated/endpoints";
 import type { MerchantBill } from "@/api/generated/endpoints.schemas";

@@ -3,7 +3,7 @@ import { useMutation } from "@tanstack/react-query";
 import type { ReactElement, ReactNode } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import {
   ScheduleFrequency,
@@ -30,9 +30,9 @@ import { NextRunField } from "./NextRunField";
 import { type Payee, PayeeRow } from "./PayeeRow";
 
 const formSchema = z.object({
-  frequency: z.enum(ScheduleFrequency),
+  frequency: z.nativeEnum(ScheduleFrequency),
   nextRun: z.string(),
-  mode: z.enum(ScheduleMode),
+  mode: z.nativeEnum(ScheduleMode),
   amount: amountSchema,
 });
 

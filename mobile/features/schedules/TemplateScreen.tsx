@@ -3,7 +3,7 @@ import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import {
   saveTemplate,
@@ -36,9 +36,9 @@ import { NoTemplates } from "./NoTemplates";
 import { type TemplateDraft, useTemplateDraft } from "./useTemplateDraft";
 
 const nameSchema = z
-  .string()
+  .string({ errorMap: () => ({ message: i18n.t("schedules.templates.nameRequired") }) })
   .trim()
-  .min(1, { error: () => i18n.t("schedules.templates.nameRequired") });
+  .min(1);
 const optionalAmountSchema = z
   .string()
   .transform((text) => text.trim() || null)

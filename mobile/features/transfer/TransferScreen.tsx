@@ -7,7 +7,7 @@ import { type ReactElement, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions } from "react-native";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import type { Destination } from "@/api/generated/endpoints.schemas";
 import { Card, ListCard } from "@/components/Card";
@@ -40,7 +40,7 @@ type KnownRecipient = Pick<Destination, "msisdn" | "cardToken" | "cardName">;
 const formSchema = z.object({
   recipient: z
     .string()
-    .refine(parseRecipientInput, { error: () => i18n.t("transfer.recipientInvalid") }),
+    .refine(parseRecipientInput, () => ({ message: i18n.t("transfer.recipientInvalid") })),
   amount: amountSchema,
 });
 
