@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import { type ReactElement, useMemo } from "react";
+import { type ReactElement, useCallback, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -16,6 +16,7 @@ interface GroupedListProps<Item> {
   items: Item[];
   /** Consecutive items with the same title share a card. Must keep its identity. */
   getGroupTitle: (item: Item) => string;
+  /** While it and `items` keep their identity, no row renders again. */
   renderItem: (item: Item) => ReactElement;
   header?: ReactElement;
   footer?: ReactElement;
@@ -39,22 +40,31 @@ export function GroupedList<Item extends { id: string }>(
     [items, getGroupTitle, language],
   );
 
-  function renderRow({ item: row }: { item: GroupedRow<Item> }): ReactElement {
-    if (row.type === "header") {
+  const renderRow = useCallback(
+    ({ item: row }: { item: GroupedRow<Item> }): ReactElement => {
+      if (row.type === "header") {
+        return (
+          <Text
+            role="heading"
+            variant="caption"
+            weight="semibold"
+            color="muted"
+            style={styles.title}
+          >
+            {row.title}
+          </Text>
+        );
+      }
+      const corners = [row.isFirst && styles.firstRow, row.isLast && styles.lastRow];
       return (
-        <Text role="heading" variant="caption" weight="semibold" color="muted" style={styles.title}>
-          {row.title}
-        </Text>
+        <View style={[styles.row, corners, { backgroundColor: colors.card }]}>
+          {renderItem(row.item)}
+          {!row.isLast && <Divider />}
+        </View>
       );
-    }
-    const corners = [row.isFirst && styles.firstRow, row.isLast && styles.lastRow];
-    return (
-      <View style={[styles.row, corners, { backgroundColor: colors.card }]}>
-        {renderItem(row.item)}
-        {!row.isLast && <Divider />}
-      </View>
-    );
-  }
+    },
+    [renderItem, colors],
+  );
 
   return (
     <FlashList

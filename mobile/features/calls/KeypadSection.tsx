@@ -11,23 +11,21 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 import { z } from "zod/v3";
 
-import { ListCard } from "@/components/Card";
 import { IconButton } from "@/components/IconButton";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { Column, Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
-import { RADII, SCREEN_MARGIN, SIZES } from "@/constants/theme";
-import { ContactRow } from "@/features/contacts/ContactRow";
+import { SCREEN_MARGIN, SIZES } from "@/constants/theme";
 import { normalizeNumber } from "@/features/contacts/numbers";
-import { useAddressBook, useAppUsers } from "@/features/contacts/useContacts";
 import { useColors } from "@/hooks/useColors";
 import { useStoredValue } from "@/hooks/useStoredValue";
 import { defineStoredValue } from "@/utils/storage";
 import { showErrorToast } from "@/utils/toasts";
 
-import { convertToKeys, findMatches, formatKeys, MAX_KEY_COUNT } from "./dialInput";
+import { convertToKeys, formatKeys, MAX_KEY_COUNT } from "./dialInput";
 import { DIAL_PAD_WIDTH, DialPad, useIsShortScreen } from "./DialPad";
+import { KeypadMatches } from "./KeypadMatches";
 import { RoundButton } from "./RoundButton";
 import type { Dialer } from "./useDialer";
 
@@ -38,31 +36,6 @@ const storedCallType = defineStoredValue({
   name: "callType",
   schema: z.enum(["cellular", "internet"]),
   defaultValue: "cellular",
-});
-
-interface KeypadMatchesProps {
-  keys: string;
-  onChoose: (keys: string) => void;
-}
-
-const KeypadMatches = memo(function KeypadMatches({ keys, onChoose }: KeypadMatchesProps) {
-  const contacts = useAddressBook().data?.contacts;
-  const appUsers = useAppUsers();
-  const matches = findMatches(contacts ?? [], keys);
-  if (matches.length === 0) return null;
-  return (
-    <ListCard>
-      {matches.map(({ contact, number }) => (
-        <ContactRow
-          key={contact.id + number}
-          name={contact.name}
-          numbers={[number]}
-          isAppUser={appUsers.has(number)}
-          onPress={() => onChoose(convertToKeys(number))}
-        />
-      ))}
-    </ListCard>
-  );
 });
 
 const CallTypeSelector = memo(function CallTypeSelector(props: {
@@ -82,9 +55,50 @@ const CallTypeSelector = memo(function CallTypeSelector(props: {
   );
 });
 
-export function KeypadSection({ dialer }: { dialer: Dialer }): ReactElement {
+const PasteButton = memo(function PasteButton({ onPaste }: { onPaste: (keys: string) => void }) {
+  const { t } = useTranslation();
+
+  async function pasteNumber(): Promise<void> {
+    const number = normalizeNumber(await getStringAsync());
+    if (/\d/.test(number) && number.length <= MAX_KEY_COUNT) onPaste(convertToKeys(number));
+    else showErrorToast(t("calls.pasteError"));
+  }
+
+  return (
+    <IconButton
+      icon={ClipboardPaste}
+      color="muted"
+      label={t("calls.paste")}
+      onPress={() => void pasteNumber()}
+    />
+  );
+});
+
+interface DeleteButtonProps {
+  isDisabled: boolean;
+  onDelete: () => void;
+  onClear: () => void;
+}
+
+const DeleteButton = memo(function DeleteButton(props: DeleteButtonProps) {
+  const { isDisabled, onDelete, onClear } = props;
   const { t } = useTranslation();
   const colors = useColors();
+  return (
+    <Touchable
+      label={t("common.delete")}
+      disabled={isDisabled}
+      onPress={onDelete}
+      onLongPress={onClear}
+      style={styles.deleteButton}
+    >
+      <Delete size={24} color={isDisabled ? colors.fieldBorder : colors.muted} />
+    </Touchable>
+  );
+});
+
+export function KeypadSection({ dialer }: { dialer: Dialer }): ReactElement {
+  const { t } = useTranslation();
   const isShort = useIsShortScreen();
   const callType = useStoredValue(storedCallType);
   const [keys, setKeys] = useState("");
@@ -93,18 +107,12 @@ export function KeypadSection({ dialer }: { dialer: Dialer }): ReactElement {
   const appendKey = useCallback((key: string) => {
     setKeys((typed) => (key === "+" && typed ? typed : (typed + key).slice(0, MAX_KEY_COUNT)));
   }, []);
-
-  async function pasteNumber(): Promise<void> {
-    const number = normalizeNumber(await getStringAsync());
-    if (/\d/.test(number) && number.length <= MAX_KEY_COUNT) setKeys(convertToKeys(number));
-    else showErrorToast(t("calls.pasteError"));
-  }
+  const deleteKey = useCallback(() => setKeys((typed) => typed.slice(0, -1)), []);
+  const clearKeys = useCallback(() => setKeys(""), []);
 
   return (
     <ScrollView contentContainerStyle={[styles.content, { paddingVertical: isShort ? 6 : 12 }]}>
-      <ScrollView nestedScrollEnabled style={styles.matches}>
-        <KeypadMatches keys={deferredKeys} onChoose={setKeys} />
-      </ScrollView>
+      <KeypadMatches keys={deferredKeys} onChoose={setKeys} />
       <Column gap={isShort ? 6 : 12} style={styles.controls}>
         <Column justify="center" style={{ minHeight: isShort ? 40 : 52 }}>
           {keys ? (
@@ -126,12 +134,7 @@ export function KeypadSection({ dialer }: { dialer: Dialer }): ReactElement {
         <DialPad onKey={appendKey} />
         <CallTypeSelector callType={callType} />
         <Row justify="space-between" style={styles.actions}>
-          <IconButton
-            icon={ClipboardPaste}
-            color="muted"
-            label={t("calls.paste")}
-            onPress={() => void pasteNumber()}
-          />
+          <PasteButton onPaste={setKeys} />
           <RoundButton
             icon={Phone}
             tone="accept"
@@ -141,15 +144,7 @@ export function KeypadSection({ dialer }: { dialer: Dialer }): ReactElement {
             isDisabled={!/\d/.test(keys)}
             onPress={() => dialer.placeCall(normalizeNumber(keys), callType)}
           />
-          <Touchable
-            label={t("common.delete")}
-            disabled={!keys}
-            onPress={() => setKeys((typed) => typed.slice(0, -1))}
-            onLongPress={() => setKeys("")}
-            style={styles.deleteButton}
-          >
-            <Delete size={24} color={keys ? colors.muted : colors.fieldBorder} />
-          </Touchable>
+          <DeleteButton isDisabled={!keys} onDelete={deleteKey} onClear={clearKeys} />
         </Row>
       </Column>
       {!keys && (
@@ -168,7 +163,6 @@ export function KeypadSection({ dialer }: { dialer: Dialer }): ReactElement {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN },
-  matches: { flexGrow: 1, height: 66, borderRadius: RADII.card },
   controls: { width: "100%", maxWidth: DIAL_PAD_WIDTH, alignSelf: "center" },
   largeNumber: { fontSize: 32, lineHeight: 40, letterSpacing: 0 },
   actions: { paddingHorizontal: 20 },

@@ -2,7 +2,7 @@ import { openSettings } from "expo-linking";
 import Contact from "lucide-react-native/icons/contact";
 import Info from "lucide-react-native/icons/info";
 import SearchX from "lucide-react-native/icons/search-x";
-import { memo, type ReactElement, useDeferredValue, useMemo, useState } from "react";
+import { memo, type ReactElement, useCallback, useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { GroupedList } from "@/components/GroupedList";
@@ -12,6 +12,7 @@ import { ScrollScreen } from "@/components/Screen";
 import { SearchField } from "@/components/SearchField";
 import { StateView } from "@/components/StateView";
 import { type Action, TextLink } from "@/components/TextLink";
+import { useStableArray } from "@/hooks/useStableArray";
 
 import { ContactRow } from "./ContactRow";
 import { type Contact as ContactItem, searchContacts } from "./contacts";
@@ -40,7 +41,7 @@ interface ContactListRowProps {
   onPress: (contact: ContactItem) => void;
 }
 
-/** Memoized, because the list renders again for each keystroke in its search field. */
+/** Memoized, because most keystrokes that change the matches leave some rows as they were. */
 const ContactListRow = memo(function ContactListRow(props: ContactListRowProps): ReactElement {
   const { contact, isAppUser, onPress } = props;
   return (
@@ -66,7 +67,19 @@ export function ContactList({ selectRows, onPress, alternative }: ContactListPro
     const contacts = addressBook.data?.contacts ?? [];
     return selectRows?.(contacts) ?? contacts;
   }, [addressBook.data, selectRows]);
-  const matches = useMemo(() => searchContacts(rows, deferredText), [rows, deferredText]);
+  const matches = useStableArray(
+    useMemo(() => searchContacts(rows, deferredText), [rows, deferredText]),
+  );
+  const renderContact = useCallback(
+    (contact: ContactItem) => (
+      <ContactListRow
+        contact={contact}
+        isAppUser={contact.numbers.some((number) => appUsers.has(number))}
+        onPress={onPress}
+      />
+    ),
+    [appUsers, onPress],
+  );
 
   if (permission === "undetermined" || permission === "denied") {
     return (
@@ -117,13 +130,7 @@ export function ContactList({ selectRows, onPress, alternative }: ContactListPro
     <GroupedList
       items={matches}
       getGroupTitle={getSection}
-      renderItem={(contact) => (
-        <ContactListRow
-          contact={contact}
-          isAppUser={contact.numbers.some((number) => appUsers.has(number))}
-          onPress={onPress}
-        />
-      )}
+      renderItem={renderContact}
       header={header}
       empty={<QueryView query={addressBook}>{() => emptyState}</QueryView>}
       onRefresh={refreshContacts}
