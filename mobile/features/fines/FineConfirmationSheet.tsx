@@ -52,8 +52,10 @@ export function FineConfirmationSheet(props: FineConfirmationSheetProps): ReactE
       onClose();
       onPaid(results);
     },
-    onError: playErrorHaptic,
-    onSettled: () => void refreshAccountData(),
+    onError: () => {
+      playErrorHaptic();
+      void refreshAccountData();
+    },
   });
   // The list unmounts this sheet when a refresh shows that no fine is left.
   useEffect(() => abandonSubmissions, []);

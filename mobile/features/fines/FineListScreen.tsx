@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import { useSearchFines } from "@/api/generated/endpoints";
 import type { FineSearch } from "@/api/generated/endpoints.schemas";
+import { refreshAccountData } from "@/api/queryClient";
 import { Header } from "@/components/Header";
 import { ErrorNotice, Notice } from "@/components/Notice";
 import { QueryView } from "@/components/QueryView";
@@ -15,6 +16,7 @@ import { usePrimaryHome } from "@/features/lines/useHome";
 import { openReceipt } from "@/features/payment/openReceipt";
 import { PaymentLayout } from "@/features/payment/PaymentLayout";
 import { SourceSelector, useSource } from "@/features/payment/SourceSelector";
+import { cacheTransaction } from "@/features/payment/transactionCache";
 import { hasQuoteExpired } from "@/features/payment/useQuote";
 import { useSheet } from "@/hooks/useSheet";
 import { formatMoney, isPositiveAmount, sumAmounts } from "@/utils/amounts";
@@ -93,8 +95,15 @@ export function FineListScreen(): ReactElement {
 
   function showResults(paidFines: FineResult[]): void {
     const [first] = paidFines;
-    if (paidFines.length === 1 && first && "transaction" in first) openReceipt(first.transaction);
-    else setResults(paidFines);
+    if (paidFines.length === 1 && first && "transaction" in first) {
+      openReceipt(first.transaction);
+      return;
+    }
+    void refreshAccountData();
+    for (const result of paidFines) {
+      if ("transaction" in result) cacheTransaction(result.transaction);
+    }
+    setResults(paidFines);
   }
 
   if (results) return <FineResults results={results} />;

@@ -1,5 +1,6 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
+import { queryClient } from "@/api/queryClient";
 import { createHome, createQuote, createTransaction } from "@/test/factories";
 import { fakeServer, HttpError } from "@/test/fakeServer";
 import { pressControl, renderApp } from "@/test/renderApp";
@@ -49,6 +50,22 @@ it("disables Confirm when the wallet covers each fine but not their sum", async 
 
   expect(await screen.findByText(/You need 32\.00/)).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Confirm" })).toBeDisabled();
+});
+
+it("searches for fines again once, however many are paid", async () => {
+  fakeServer.respond("POST /payments", ({ body }) => {
+    fakeServer.sockets.emit("transaction:updated", { id: body.quoteId, status: "success" });
+    return createTransaction({ id: body.quoteId });
+  });
+  await selectAllFines();
+  await waitFor(() => expect(fakeServer.sockets.sockets.sockets.size).toBe(1));
+
+  await pressControl("Confirm");
+  await pressControl(/^Pay 82\.00/);
+
+  await screen.findByRole("button", { name: /^Parking, Paid/ });
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  expect(fakeServer.listRequests("GET /fines")).toHaveLength(2);
 });
 
 it("pays the next fine after a refusal", async () => {

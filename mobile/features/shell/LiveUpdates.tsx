@@ -2,6 +2,7 @@ import { useEffect, useRef } from "react";
 
 import { refreshAccountData } from "@/api/queryClient";
 import { connectSocket, disconnectSocket } from "@/api/socket";
+import { useTransactionEvents } from "@/features/payment/useTransactionEvents";
 import { useSocketEvent } from "@/hooks/useSocketEvent";
 
 /** Keeps the socket connected while the user is signed in, and the cache current. */
@@ -13,7 +14,7 @@ export function LiveUpdates(): null {
     return disconnectSocket;
   }, []);
 
-  useSocketEvent("transaction:updated", () => void refreshAccountData());
+  useTransactionEvents();
   useSocketEvent("schedule:updated", () => void refreshAccountData());
   useSocketEvent("connect", () => {
     // Events that were sent while the socket was down are not replayed.
