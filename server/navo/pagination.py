@@ -46,12 +46,16 @@ class PageSchema(ApiSchema):
     next_cursor = CursorField(required=True, allow_none=True)
 
 
-def fetch_page(statement: Select[Row], cursor: Cursor | None) -> Page[Row]:
-    """Run `statement`, which selects one model with `created_at` and `id` columns."""
+def limit_to_page(statement: Select[Row], cursor: Cursor | None) -> Select[Row]:
+    """Select the page after `cursor`, and one more row that shows whether another page follows."""
     model = statement.column_descriptions[0]["entity"]
     if cursor:
         statement = statement.where(tuple_(model.created_at, model.id) < cursor)
-    statement = statement.order_by(model.created_at.desc(), model.id.desc()).limit(PAGE_SIZE + 1)
-    rows: Sequence[Any] = db.session.scalars(statement).all()
+    return statement.order_by(model.created_at.desc(), model.id.desc()).limit(PAGE_SIZE + 1)
+
+
+def fetch_page(statement: Select[Row], cursor: Cursor | None) -> Page[Row]:
+    """Run `statement`, which selects one model with `created_at` and `id` columns."""
+    rows: Sequence[Any] = db.session.scalars(limit_to_page(statement, cursor)).all()
     items = rows[:PAGE_SIZE]
     return Page(items, (items[-1].created_at, items[-1].id) if len(rows) > PAGE_SIZE else None)

@@ -145,6 +145,28 @@ def test_search_finds_a_payment_of_an_earlier_month(clock, funded_user, search):
     assert list_names(funded_user, search=search) == ["Electricity"]
 
 
+def test_search_continues_on_the_next_page(app, user):
+    insert_transactions(app, user, [{}, {"counterparty": {"en": "Water"}}] * 45)
+    first_page = user.get("/history", search="water").json
+
+    names = list_names(user, search="water", cursor=first_page["nextCursor"])
+
+    assert (len(first_page["items"]), names) == (30, ["Water"] * 15)
+
+
+def test_search_leaves_out_other_accounts(funded_user, other_user):
+    make_payment(funded_user, "40")
+
+    assert list_names(other_user, search="electr") == []
+
+
+def test_search_finds_a_name_that_is_longer_than_an_index_entry(app, user):
+    name = "Market " + "".join(chr(0x4E00 + index) for index in range(3000))
+    insert_transactions(app, user, [{"counterparty": {"en": name}}])
+
+    assert list_names(user, search="market") == [name]
+
+
 @pytest.mark.parametrize("search", ["%", "_", "-", "' OR 1=1"])
 def test_search_treats_wildcards_as_text(funded_user, search):
     make_payment(funded_user, "40")

@@ -9,7 +9,7 @@ from sqlalchemy import ColumnElement, func, select
 from navo.database import db
 from navo.errors import ApiError
 from navo.history.periods import Period
-from navo.history.search import build_search_condition
+from navo.history.search import search_transactions
 from navo.pagination import Cursor, Page, fetch_page
 from navo.payments.models import Category, Transaction, TransactionKind, TransactionStatus
 
@@ -33,13 +33,12 @@ def list_transactions(
     search: str | None,
     cursor: Cursor | None,
 ) -> Page[Transaction]:
-    statement = select(Transaction).where(
-        Transaction.account_id == account_id,
-        build_search_condition(search) if search else build_period_condition(month),
-    )
+    statement = select(Transaction).where(Transaction.account_id == account_id)
     if category:
         statement = statement.where(Transaction.category == category)
-    return fetch_page(statement, cursor)
+    if search:
+        return search_transactions(statement, search, cursor)
+    return fetch_page(statement.where(build_period_condition(month)), cursor)
 
 
 def sum_spending(account_id: uuid.UUID, period: Period) -> list[CategoryTotal]:

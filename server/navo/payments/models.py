@@ -3,12 +3,13 @@ import uuid
 from datetime import datetime
 from decimal import Decimal
 
-from sqlalchemy import BigInteger, ForeignKey, Identity, Index, UniqueConstraint, text
+from sqlalchemy import BigInteger, Computed, ForeignKey, Identity, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from navo.database import CreationTime, JsonObject, LocalizedText, Model, UuidPrimaryKey
 from navo.market import CURRENCY, TIME_ZONE
 from navo.money import ZERO
+from navo.payments.search_text import SEARCH_TEXT_SQL
 
 
 class TransactionKind(enum.StrEnum):
@@ -100,7 +101,11 @@ class Transaction(OperationTerms, Model):
     __tablename__ = "transactions"
     __table_args__ = (
         UniqueConstraint("account_id", "idempotency_key"),
-        Index(None, "account_id", "created_at", "id"),
+        Index(
+            "ix_transactions_history",
+            *("account_id", "created_at", "id"),
+            postgresql_include=["search_text", "amount", "fee"],
+        ),
         Index(None, "account_id", "category", "created_at", "id"),
         Index(
             "ix_transactions_spending",
@@ -136,6 +141,9 @@ class Transaction(OperationTerms, Model):
     # The part of a reversed transaction's cashback that its refund pays back.
     withheld_cashback: Mapped[Decimal] = mapped_column(default=ZERO, server_default="0")
     wallet_balance_after: Mapped[Decimal | None]
+    search_text: Mapped[str] = mapped_column(
+        Computed(SEARCH_TEXT_SQL, persisted=True), deferred=True
+    )
     created_at: Mapped[CreationTime]
 
     @property
