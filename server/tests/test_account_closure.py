@@ -44,6 +44,14 @@ def test_refused_while_money_remains(funded_user):
     assert get_error_code(close_account(funded_user)) == "account_not_empty"
 
 
+def test_remainder_below_the_minimum_can_move_to_the_own_phone(funded_user):
+    top_up_own_phone(funded_user, "99.60")
+
+    top_up_own_phone(funded_user, "0.40")
+
+    assert close_account(funded_user).status_code == 204
+
+
 def test_refused_while_a_transfer_to_the_account_is_pending(user, other_user):
     source = create_card_source(other_user)
     quote = create_quote(other_user, "10", source, build_transfer_destination(user))
