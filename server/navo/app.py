@@ -30,9 +30,12 @@ def create_app(settings: Settings) -> Flask:
     app.extensions["settings"] = settings
     app.extensions["redis"] = create_redis_client(settings.redis_url)
     app.config.update(
-        SECRET_KEY=settings.secret_key,
         MAX_CONTENT_LENGTH=MAX_BODY_BYTES,
+        JWT_SECRET_KEY=settings.secret_key,
         JWT_ACCESS_TOKEN_EXPIRES=ACCESS_TOKEN_LIFETIME,
+        # Each request carries the token, so it omits the two claims that only lengthen it.
+        JWT_COOKIE_CSRF_PROTECT=False,
+        JWT_ENCODE_NBF=False,
         SQLALCHEMY_DATABASE_URI=make_url(settings.database_url).set(
             drivername="postgresql+psycopg"
         ),

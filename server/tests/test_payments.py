@@ -17,6 +17,7 @@ from tests.support.users import (
     create_quote,
     get_wallet_balance,
     make_payment,
+    request_quote,
     submit_quote,
 )
 
@@ -58,6 +59,14 @@ def test_top_up_credits_the_phone_balance(app, funded_user):
     assert_ledger_matches_simulator(app)
 
 
+def test_top_up_below_the_minimum_is_refused_while_the_wallet_holds_more(funded_user):
+    destination = {**PHONE_BALANCE, "msisdn": funded_user.msisdn}
+
+    response = request_quote(funded_user, "0.40", WALLET, destination)
+
+    assert response.json["code"] == "amount_below_minimum"
+
+
 def test_phone_balance_never_goes_below_zero(user):
     transaction = make_payment(user, "500.01", PHONE_BALANCE, WALLET)
 
@@ -70,6 +79,12 @@ def test_short_funds_are_refused_without_a_transaction(funded_user):
 
     assert response.json["code"] == "insufficient_funds"
     assert len(funded_user.get("/history").json["items"]) == 1
+
+
+def test_receipt_of_a_refused_payment_shows_the_restored_balance(funded_user):
+    transaction = make_payment(funded_user, "40", WALLET, build_provider_destination("10429999"))
+
+    assert (transaction["status"], transaction["walletBalanceAfter"]) == ("failed", "100.00")
 
 
 def test_refusal_returns_the_money(app, funded_user):

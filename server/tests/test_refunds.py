@@ -1,7 +1,9 @@
+from decimal import Decimal
+
 import pytest
 
 from dev.simulator.faults import set_fault
-from dev.simulator.money import MoneyState
+from dev.simulator.money import MoneyState, record_movement
 from dev.simulator.refunds import refund_delivery
 from dev.simulator.state import get_state
 from tests.support.cards import build_fine_destination, create_card_source
@@ -76,6 +78,16 @@ def test_refund_that_the_card_refuses_credits_the_wallet(app, user):
 
     assert refund_transaction(app, transaction).json["status"] == "reversed"
     assert get_wallet_balance(user) == "41.00"
+
+
+def test_refunded_phone_top_up_returns_to_the_wallet(app, funded_user):
+    destination = {**PHONE_BALANCE, "msisdn": funded_user.msisdn}
+    transaction = make_payment(funded_user, "30", WALLET, destination)
+    record_movement("billing", Decimal(-30))
+
+    assert send_webhook(app, transaction).json["status"] == "reversed"
+    assert get_wallet_balance(funded_user) == "100.00"
+    assert_ledger_matches_simulator(app)
 
 
 def test_refunded_fine_can_be_paid_again(app, funded_user):

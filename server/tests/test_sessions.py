@@ -25,6 +25,14 @@ def test_access_token_expires_after_fifteen_minutes(client, clock, user):
     assert get_home(client, user.access_token).status_code == 401
 
 
+def test_access_token_that_was_accepted_before_still_expires(client, clock, user):
+    assert get_home(client, user.access_token).status_code == 200
+
+    clock.shift(timedelta(minutes=16))
+
+    assert get_home(client, user.access_token).status_code == 401
+
+
 def test_refresh_returns_the_same_successor_until_it_is_used(client, user):
     lost_response = refresh_session(client, user.refresh_token)
 

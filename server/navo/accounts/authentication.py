@@ -1,6 +1,8 @@
 """Authentication of the app's requests."""
 
+import time
 import uuid
+from functools import lru_cache
 
 from flask import g, request
 from flask_jwt_extended import decode_token
@@ -14,15 +16,25 @@ from navo.database import db
 from navo.errors import UnauthorizedError
 from navo.openapi import Blueprint
 
+VERIFIED_TOKEN_COUNT = 10_000
 SELECT_SESSION = select(Session).filter_by(id=bindparam("session_id"))
 
 
-def load_session(access_token: str) -> Session:
+@lru_cache(maxsize=VERIFIED_TOKEN_COUNT)
+def verify_access_token(access_token: str) -> tuple[uuid.UUID, float]:
+    """Return the session id and the expiry timestamp, which the caller must check again."""
     try:
         claims = decode_token(access_token)
     except (PyJWTError, JWTExtendedException):
         raise UnauthorizedError from None
-    session = db.session.scalar(SELECT_SESSION, {"session_id": uuid.UUID(claims["sub"])})
+    return uuid.UUID(claims["sub"]), claims["exp"]
+
+
+def load_session(access_token: str) -> Session:
+    session_id, expiry_timestamp = verify_access_token(access_token)
+    if expiry_timestamp <= time.time():
+        raise UnauthorizedError
+    session = db.session.scalar(SELECT_SESSION, {"session_id": session_id})
     if session is None:
         raise UnauthorizedError
     return session
