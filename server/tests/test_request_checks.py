@@ -33,3 +33,7 @@ def test_minimum_app_version(user, settings, monkeypatch, version, expected_code
     response = user.send("GET", "/home", headers={"X-App-Version": version})
 
     assert get_error_code(response) == expected_code
+
+
+def test_response_forbids_caching(user):
+    assert user.send("GET", "/usage").headers["Cache-Control"] == "no-store"

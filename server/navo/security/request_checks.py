@@ -1,8 +1,8 @@
-"""Checks that run before every route."""
+"""What runs before and after every route."""
 
 import re
 
-from flask import request
+from flask import Response, request
 from flask_babel import gettext
 
 from navo.errors import ApiError, InvalidRequestError
@@ -48,5 +48,12 @@ def check_json_body() -> None:
         raise InvalidRequestError({"json": [f"nested deeper than {MAX_JSON_DEPTH} levels"]})
 
 
+def forbid_caching(response: Response) -> Response:
+    """The HTTP clients of Android and iOS would store the body on disk, also past sign-out."""
+    response.headers.setdefault("Cache-Control", "no-store")
+    return response
+
+
 blueprint.before_app_request(check_app_version)
 blueprint.before_app_request(check_json_body)
+blueprint.after_app_request(forbid_caching)
