@@ -65,6 +65,29 @@ def test_new_session_cannot_save_an_automatic_top_up(owner):
     assert get_error_code(response) == "pin_confirmation_required"
 
 
+def test_new_session_cannot_sign_out_the_other_devices(owner):
+    response = sign_in_again(owner).post("/devices/sign-out-others")
+
+    assert get_error_code(response) == "pin_confirmation_required"
+
+
+def test_new_session_cannot_sign_out_the_owners_device(owner):
+    device_id = owner.get("/devices").json["items"][0]["id"]
+
+    response = sign_in_again(owner).send("DELETE", f"/devices/{device_id}")
+
+    assert get_error_code(response) == "pin_confirmation_required"
+
+
+def test_new_session_cannot_exchange_points(owner):
+    path = f"/lines/{owner.msisdn}/points/exchanges"
+    body = {"rewardId": "data-1gb", "costPoints": 500}
+
+    response = sign_in_again(owner).post(path, body, headers={"Idempotency-Key": "key"})
+
+    assert get_error_code(response) == "pin_confirmation_required"
+
+
 def test_sim_change_restricts_only_later_sessions(owner):
     new_session = sign_in_after_sim_change(owner)
 

@@ -1,9 +1,15 @@
-from navo.accounts.authentication import create_user_blueprint, get_account_key, get_current_account
+from navo.accounts.authentication import (
+    create_user_blueprint,
+    get_account_key,
+    get_current_account,
+    get_current_session,
+)
 from navo.database import JsonObject, release_connection
 from navo.extensions import limiter
 from navo.gateways.rewards import fetch_rewards
 from navo.lines.service import get_line
 from navo.pagination import Cursor, Page
+from navo.pin.service import require_pin_confirmation
 from navo.points import exchanges, service
 from navo.points.models import PointsEntry, PointsExchange
 from navo.points.schemas import (
@@ -43,5 +49,6 @@ def list_points_entries(
 def exchange_points(
     msisdn: str, idempotency_key: str, reward_id: str, cost_points: int
 ) -> PointsExchange:
+    require_pin_confirmation(get_current_session())
     line = get_line(get_current_account().id, msisdn)
     return exchanges.exchange_points(line, reward_id, cost_points, idempotency_key)

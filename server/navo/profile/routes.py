@@ -11,6 +11,7 @@ from navo.database import JsonObject
 from navo.extensions import limiter
 from navo.otp.models import OtpChallenge
 from navo.otp.schemas import OtpChallengeSchema
+from navo.pin.service import require_pin_confirmation
 from navo.profile import mail, service
 from navo.profile.schemas import (
     DeviceListSchema,
@@ -74,10 +75,12 @@ def list_devices() -> JsonObject:
 @blueprint.delete("/devices/<uuid:device_id>")
 @blueprint.response(204)
 def sign_out_device(device_id: uuid.UUID) -> None:
+    require_pin_confirmation(get_current_session())
     service.sign_out_device(get_current_account().id, device_id)
 
 
 @blueprint.post("/devices/sign-out-others")
 @blueprint.response(204)
 def sign_out_other_devices() -> None:
+    require_pin_confirmation(get_current_session())
     service.sign_out_other_devices(get_current_session())
