@@ -11,8 +11,9 @@ import {
   signIn,
   test,
 } from "./support/app";
-import { countMountedRows, LONG_LISTS } from "./support/longLists";
+import { countMountedRows, LONG_LISTS, openLongHistory } from "./support/longLists";
 import { holdRequests, recordRequests, waitForIdleNetwork } from "./support/network";
+import { waitForPaint } from "./support/paint";
 import { createMsisdn, readOtp } from "./support/simulator";
 
 const MAX_RELAUNCH_REQUESTS = 3;
@@ -75,6 +76,35 @@ test("the receipt needs one response after the payment is confirmed", async ({ p
   await getButton(page, /^Pay \d/).click();
 
   await expect(getText(page, /^Paid$/).first()).toBeVisible();
+});
+
+test("a payment refreshes each query once", async ({ page }) => {
+  const requests = recordRequests(page);
+  await signIn(page);
+  await fundWallet(page, "100");
+  await fillElectricityForm(page, "40");
+  await getButton(page, "Confirm").click();
+  await waitForIdleNetwork(requests);
+  requests.length = 0;
+
+  await getButton(page, /^Pay \d/).click();
+  await expect(getText(page, /^Paid$/).first()).toBeVisible();
+  await waitForIdleNetwork(requests);
+
+  const names = requests.map(({ name }) => name);
+  expect(names).toContain("GET /home");
+  expect(names).toEqual([...new Set(names)]);
+});
+
+test("a list that another screen covers mounts a bounded number of rows", async ({ page }) => {
+  const rows = await openLongHistory(page);
+  await expect(rows.first()).toBeVisible();
+
+  await getButton(page, "Search").click();
+  await expect(getField(page, "Name, account number or amount")).toBeVisible();
+  await waitForPaint(page);
+
+  expect(await rows.count()).toBeLessThanOrEqual(MAX_MOUNTED_ROWS);
 });
 
 for (const { name, openList, scrollDirection } of LONG_LISTS) {

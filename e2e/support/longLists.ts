@@ -25,7 +25,7 @@ export async function openLongContactList(page: Page): Promise<Locator> {
 }
 
 /** The rows arrive in one page, which leaves the list as scrolling through every page would. */
-export async function signInWithLongHistory(page: Page): Promise<void> {
+export async function openLongHistory(page: Page): Promise<Locator> {
   await page.route(
     (url) => url.origin === API_URL && url.pathname === "/history",
     async (route) => {
@@ -42,10 +42,6 @@ export async function signInWithLongHistory(page: Page): Promise<void> {
   );
   await signIn(page);
   await fundWallet(page, "100");
-}
-
-async function openLongHistory(page: Page): Promise<Locator> {
-  await signInWithLongHistory(page);
   await openTab(page, "History");
   return page.getByText(/^Payee \d+$/);
 }
