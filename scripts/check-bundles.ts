@@ -5,7 +5,7 @@ import path from "node:path";
 
 const STAND_IN_PATTERN = /mobile\/(dev|test)\/|\.test\.tsx?$/;
 // Bytecode plus assets, slightly above the sizes in docs/performance.md.
-const MAX_BYTES_BY_PLATFORM = { android: 7_650_000, ios: 6_450_000 };
+const MAX_BYTES_BY_PLATFORM = { android: 5_950_000, ios: 5_830_000 };
 
 function exportBundle(platform: string): string[] {
   const outputDirectory = path.resolve("mobile/dist", platform);
