@@ -13,7 +13,7 @@ const EMERGENCY_NUMBERS = ["101", "102", "103", "112"];
 const MAX_PENDING_CALL_COUNT = 50;
 
 /** Calls that the server's Recents does not have yet, newest first. */
-export const storedPendingCalls = defineStoredValue({
+const storedPendingCalls = defineStoredValue({
   scope: "account",
   name: "pendingCellularCalls",
   schema: z.array(z.object({ id: z.string(), number: z.string(), startedAt: z.string() })),
