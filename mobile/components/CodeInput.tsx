@@ -26,7 +26,9 @@ interface CodeInputProps {
 export function CodeInput(props: CodeInputProps): ReactElement {
   const { label, value, onChange, onComplete, isSecret, isDisabled } = props;
   const colors = useColors();
-  const Input = use(IsInSheetContext) ? BottomSheetTextInput : TextInput;
+  const isInSheet = use(IsInSheetContext);
+  const Input = isInSheet ? BottomSheetTextInput : TextInput;
+  const cellColor = isInSheet ? colors.background : colors.card;
 
   function handleChangeText(text: string): void {
     const code = text.replace(/\D/g, "").slice(0, CODE_LENGTH);
@@ -40,7 +42,7 @@ export function CodeInput(props: CodeInputProps): ReactElement {
         {Array.from({ length: CODE_LENGTH }, (_, index) => {
           const isCurrent = index === value.length && !isDisabled;
           const cellColors = {
-            backgroundColor: isDisabled ? colors.fill : colors.card,
+            backgroundColor: isDisabled ? colors.fill : cellColor,
             borderColor: isCurrent ? colors.primary : colors.fieldBorder,
             boxShadow: isCurrent ? `0 0 0 3px ${colors.primary}2E` : undefined,
           };

@@ -20,7 +20,9 @@ export function ConfirmSheet(props: PropsWithChildren<ConfirmSheetProps>): React
   const { t } = useTranslation();
   return (
     <Sheet {...sheetProps} isLocked={action.isLoading}>
-      <Text color="muted">{message}</Text>
+      <Text color="muted" style={{ marginBottom: 6 }}>
+        {message}
+      </Text>
       {children}
       <ErrorNotice error={error} />
       <Button {...action} />

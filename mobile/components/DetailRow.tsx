@@ -12,17 +12,22 @@ export interface Detail {
   color?: ColorName;
 }
 
+/** A value that does not fit beside its label moves under it. */
 export function DetailRow({ label, value, color }: Detail): ReactElement {
   return (
-    <Row accessible gap={12} align="flex-start" justify="space-between">
-      <Text color="muted" style={styles.text}>
+    <Row accessible align="flex-start" style={styles.row}>
+      <Text color="muted" style={styles.label}>
         {label}
       </Text>
-      <Text weight="semibold" color={color} align="right" style={styles.text}>
+      <Text weight="semibold" color={color} align="right" style={styles.value}>
         {value}
       </Text>
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ text: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  row: { flexWrap: "wrap", columnGap: 12 },
+  label: { flexShrink: 1 },
+  value: { flexGrow: 1, flexShrink: 1 },
+});

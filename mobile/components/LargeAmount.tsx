@@ -4,6 +4,9 @@ import { CURRENCY } from "@/constants/market";
 
 import { Text } from "./Text";
 
+/** Stands for a balance that failed to load. */
+export const UNKNOWN_AMOUNT = "—";
+
 interface LargeAmountProps {
   /** Already formatted. */
   text: string;

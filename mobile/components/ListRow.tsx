@@ -1,3 +1,4 @@
+import Circle from "lucide-react-native/icons/circle";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement, ReactNode } from "react";
@@ -6,7 +7,7 @@ import { StyleSheet, View } from "react-native";
 import type { ColorName } from "@/constants/theme";
 import { useColors } from "@/hooks/useColors";
 
-import { Column } from "./Stack";
+import { Column, Row } from "./Stack";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -17,6 +18,8 @@ interface ListRowProps {
   leading?: ReactNode;
   /** Replaces the chevron of a row that can be pressed. */
   trailing?: ReactNode;
+  /** Goes under the subtitle, where it takes no width from the title. */
+  footer?: ReactNode;
   /** What a screen reader says, where the title and subtitle leave out the trailing content. */
   label?: string;
   onPress?: () => void;
@@ -29,14 +32,19 @@ export function ListRow(props: ListRowProps): ReactElement {
   const { title, subtitle, titleColor, leading, trailing, onPress, isSelected, isDisabled } = props;
   const colors = useColors();
   const isChoice = isSelected !== undefined;
+  const choiceMark = isSelected ? (
+    <CircleCheck size={24} color={colors.green} />
+  ) : (
+    <Circle size={24} color={colors.fieldBorder} />
+  );
   const defaultTrailing = isChoice
-    ? isSelected && <CircleCheck size={24} color={colors.green} />
+    ? choiceMark
     : onPress && <ChevronRight size={20} color={colors.muted} />;
   const content = (
     <>
       {leading}
       <Column grow gap={1}>
-        <Text weight="semibold" color={titleColor} numberOfLines={2}>
+        <Text weight="semibold" color={titleColor} numberOfLines={3}>
           {title}
         </Text>
         {subtitle ? (
@@ -44,6 +52,7 @@ export function ListRow(props: ListRowProps): ReactElement {
             {subtitle}
           </Text>
         ) : null}
+        {props.footer ? <Row>{props.footer}</Row> : null}
       </Column>
       {trailing ?? defaultTrailing}
     </>

@@ -1,11 +1,12 @@
 import type { LucideIcon } from "lucide-react-native";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
-import { type ReactElement, type ReactNode, useEffect } from "react";
+import { type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
 import type { ApiError } from "@/api/errors";
 import { RADII, type Tone } from "@/constants/theme";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useColors } from "@/hooks/useColors";
 
 import { Row } from "./Stack";
@@ -17,26 +18,24 @@ interface NoticeProps {
   icon?: LucideIcon;
   message: string;
   trailing?: ReactNode;
+  /** Whether a screen reader says the message when it appears. The default is true for red. */
+  isAnnounced?: boolean;
 }
 
-/** A tinted line of status. A screen reader announces a red one. */
-export function Notice({
-  tone,
-  icon: Icon = CircleAlert,
-  message,
-  trailing,
-}: NoticeProps): ReactElement {
+/** A tinted line of status. `trailing` moves under a message that leaves it no room. */
+export function Notice(props: NoticeProps): ReactElement {
+  const { tone, icon: Icon = CircleAlert, message, trailing, isAnnounced = tone === "red" } = props;
   const colors = useColors();
-  useEffect(() => {
-    if (tone === "red") AccessibilityInfo.announceForAccessibility(message);
-  }, [tone, message]);
+  useAnnouncement(isAnnounced && message);
   return (
     <Row gap={10} style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }]}>
       <Icon size={19} color={colors[tone]} style={styles.icon} />
-      <Text variant="caption" color={tone} style={styles.message}>
-        {message}
-      </Text>
-      {trailing}
+      <Row grow style={styles.content}>
+        <Text variant="caption" color={tone} style={styles.message}>
+          {message}
+        </Text>
+        {trailing}
+      </Row>
     </Row>
   );
 }
@@ -58,5 +57,6 @@ export function ErrorNotice({ error, onRetry }: ErrorNoticeProps): ReactElement 
 const styles = StyleSheet.create({
   notice: { minHeight: 42, paddingHorizontal: 14, paddingVertical: 10, borderRadius: RADII.tile },
   icon: { flexShrink: 0 },
-  message: { flex: 1 },
+  content: { flexWrap: "wrap", columnGap: 10, rowGap: 4 },
+  message: { flexGrow: 1, flexShrink: 1 },
 });

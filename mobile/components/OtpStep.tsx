@@ -36,5 +36,5 @@ export function OtpStep({ recipient, onChangeRecipient, ...entry }: OtpStepProps
 const styles = StyleSheet.create({
   introduction: { paddingTop: 16, paddingBottom: 10 },
   recipient: { flexWrap: "wrap" },
-  recipientText: { flexShrink: 1 },
+  recipientText: { maxWidth: "100%" },
 });

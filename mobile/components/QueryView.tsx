@@ -4,20 +4,25 @@ import { useTranslation } from "react-i18next";
 
 import type { ApiError } from "@/api/errors";
 
+import { ErrorNotice } from "./Notice";
 import { ListSkeleton } from "./Skeleton";
 import { StateView } from "./StateView";
 
 interface QueryViewProps<Data> {
   query: { data: Data | undefined; error: ApiError | null; refetch: () => unknown };
   skeleton?: ReactElement;
+  /** For one section of a screen, whose error is a notice instead of a whole page. */
+  isSection?: boolean;
   children: (data: Data) => ReactNode;
 }
 
 /** A query's data whenever there is any; otherwise its skeleton, or its error with Retry. */
-export function QueryView<Data>({ query, skeleton, children }: QueryViewProps<Data>): ReactNode {
+export function QueryView<Data>(props: QueryViewProps<Data>): ReactNode {
+  const { query, skeleton, isSection, children } = props;
   const { t } = useTranslation();
   if (query.data !== undefined) return children(query.data);
   if (!query.error) return skeleton ?? <ListSkeleton />;
+  if (isSection) return <ErrorNotice error={query.error} onRetry={() => query.refetch()} />;
   return (
     <StateView
       icon={CloudAlert}

@@ -63,6 +63,8 @@ export function ScrollScreen(props: PropsWithChildren<ScrollScreenProps>): React
         bottomOffset={footerHeight + FOCUSED_FIELD_CLEARANCE}
         extraKeyboardSpace={footer ? -insets.bottom : 0}
         keyboardShouldPersistTaps="handled"
+        // A hardware keyboard can then scroll content whose controls are all disabled.
+        tabIndex={0}
         contentContainerStyle={styles.scrollContent}
         refreshControl={refreshControl}
         onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y !== 0)}
@@ -78,7 +80,10 @@ export function ScrollScreen(props: PropsWithChildren<ScrollScreenProps>): React
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <View
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            style={[styles.footer, { paddingBottom, backgroundColor: colors.background }]}
+            style={[
+              styles.footer,
+              { paddingBottom, backgroundColor: colors.background, borderColor: colors.border },
+            ]}
           >
             {footer}
           </View>
@@ -93,5 +98,5 @@ const styles = StyleSheet.create({
   scrollContent: { flexGrow: 1 },
   content: { flexGrow: 1, padding: SCREEN_MARGIN, gap: CARD_GAP },
   statusBar: { position: "absolute", top: 0, left: 0, right: 0 },
-  footer: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 8, gap: 10 },
+  footer: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 10, gap: 10, borderTopWidth: 1 },
 });

@@ -12,7 +12,12 @@ import { Touchable } from "./Touchable";
 
 type Palette = Record<"track" | "thumb" | "text" | "selectedText", ColorName>;
 
-const PAGE_PALETTE: Palette = { track: "fill", thumb: "card", text: "muted", selectedText: "text" };
+const PAGE_PALETTE: Palette = {
+  track: "fill",
+  thumb: "selectedSegment",
+  text: "muted",
+  selectedText: "text",
+};
 const HEADER_PALETTE: Palette = {
   track: "headerFill",
   thumb: "headerText",

@@ -1,6 +1,6 @@
-import { type ReactElement, useEffect } from "react";
+import { type ComponentProps, type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { type DimensionValue, StyleSheet, View } from "react-native";
+import { type DimensionValue, StyleSheet } from "react-native";
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -30,16 +30,21 @@ export function Skeleton({ width, height, radius = 6, isOnHeader }: SkeletonProp
     opacity.set(withRepeat(withTiming(0.5, { duration: PULSE_DURATION_MS }), -1, true));
   }, [opacity]);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-  const backgroundColor = isOnHeader ? colors.headerFill : colors.fill;
+  const backgroundColor = isOnHeader ? colors.headerFill : colors.border;
   return (
     <Animated.View style={[{ width, height, borderRadius: radius, backgroundColor }, pulseStyle]} />
   );
 }
 
-export function ListSkeleton({ rowCount = 5 }: { rowCount?: number }): ReactElement {
+/** Groups skeletons into one element that a screen reader calls "Loading". */
+export function SkeletonGroup(props: ComponentProps<typeof Column>): ReactElement {
   const { t } = useTranslation();
+  return <Column accessible role="progressbar" aria-label={t("common.loading")} {...props} />;
+}
+
+export function ListSkeleton({ rowCount = 5 }: { rowCount?: number }): ReactElement {
   return (
-    <View accessible role="progressbar" aria-label={t("common.loading")}>
+    <SkeletonGroup>
       <ListCard>
         {Array.from({ length: rowCount }, (_, index) => (
           <Row key={index} gap={12} style={styles.row}>
@@ -51,7 +56,7 @@ export function ListSkeleton({ rowCount = 5 }: { rowCount?: number }): ReactElem
           </Row>
         ))}
       </ListCard>
-    </View>
+    </SkeletonGroup>
   );
 }
 

@@ -1,8 +1,9 @@
 import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
-import { type ReactElement, type ReactNode, use, useEffect, useState } from "react";
-import { AccessibilityInfo, StyleSheet, TextInput, type TextInputProps } from "react-native";
+import { type ReactElement, type ReactNode, use, useState } from "react";
+import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 
 import { FONT_FAMILIES, RADII, SIZES } from "@/constants/theme";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useColors } from "@/hooks/useColors";
 
 import { IsInSheetContext } from "./Sheet";
@@ -31,14 +32,13 @@ export function TextField(props: TextFieldProps): ReactElement {
   const { label, isLabelHidden, error, leading, trailing, isLarge, ...inputProps } = props;
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
-  const Input = use(IsInSheetContext) ? BottomSheetTextInput : TextInput;
-  useEffect(() => {
-    if (error) AccessibilityInfo.announceForAccessibility(error);
-  }, [error]);
+  const isInSheet = use(IsInSheetContext);
+  const Input = isInSheet ? BottomSheetTextInput : TextInput;
+  useAnnouncement(error);
 
   const restingBorderColor = isFocused ? colors.primary : colors.fieldBorder;
   const frame = {
-    backgroundColor: colors.card,
+    backgroundColor: isInSheet ? colors.background : colors.card,
     borderColor: error ? colors.red : restingBorderColor,
     boxShadow: isFocused && !error ? `0 0 0 3px ${colors.primary}2E` : undefined,
   };

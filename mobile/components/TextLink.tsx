@@ -19,7 +19,12 @@ export function TextLink({
 }: Action & { isDisabled?: boolean }): ReactElement {
   return (
     <Touchable label={label} onPress={onPress} disabled={isDisabled} style={styles.link}>
-      <Text weight="semibold" color={isDisabled ? "muted" : "blue"} style={styles.label}>
+      <Text
+        weight="semibold"
+        color={isDisabled ? "muted" : "blue"}
+        maxFontSizeMultiplier={1.5}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>
@@ -31,7 +36,9 @@ const styles = StyleSheet.create({
     minHeight: SIZES.touchTarget,
     minWidth: SIZES.touchTarget,
     marginVertical: -12,
-    alignItems: "flex-end",
+    marginHorizontal: -12,
+    paddingHorizontal: 12,
+    alignItems: "center",
     justifyContent: "center",
   },
   label: { fontSize: 14 },

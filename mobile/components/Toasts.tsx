@@ -17,8 +17,8 @@ const TOAST_CONFIG: ToastConfig = {
     ),
   success: ({ text1 }) =>
     text1 && (
-      <View aria-live="polite" style={styles.toast}>
-        <Notice tone="green" icon={CircleCheck} message={text1} />
+      <View style={styles.toast}>
+        <Notice isAnnounced tone="green" icon={CircleCheck} message={text1} />
       </View>
     ),
 };

@@ -7,7 +7,6 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { NavyGradient } from "@/components/Header";
 import { LanguageSheet } from "@/components/LanguageSheet";
-import { Logo } from "@/components/Logo";
 import { Column } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
@@ -17,6 +16,7 @@ import { getLanguage } from "@/context/preferences";
 import { useColors } from "@/hooks/useColors";
 import { useSheet } from "@/hooks/useSheet";
 
+import { Brand } from "./Brand";
 import { SignInForm } from "./SignInForm";
 
 export function SignInScreen(): ReactElement {
@@ -28,7 +28,7 @@ export function SignInScreen(): ReactElement {
   return (
     <NavyGradient style={styles.fill}>
       <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
-        <ScrollView style={styles.brand} contentContainerStyle={styles.brandContent}>
+        <Column grow style={styles.top}>
           <Touchable
             label={`${t("common.language")}, ${languageName}`}
             onPress={languageSheet.open}
@@ -39,16 +39,8 @@ export function SignInScreen(): ReactElement {
               {languageName}
             </Text>
           </Touchable>
-          <Column align="center" justify="center" gap={12} style={styles.brandContent}>
-            <Logo size={88} />
-            <Text variant="display" color="headerText">
-              Navo
-            </Text>
-            <Text color="headerMuted" align="center">
-              {t("auth.tagline")}
-            </Text>
-          </Column>
-        </ScrollView>
+          <Brand />
+        </Column>
         <ScrollView
           keyboardShouldPersistTaps="handled"
           style={styles.panel}
@@ -64,8 +56,7 @@ export function SignInScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  brand: { flex: 1, paddingHorizontal: SCREEN_MARGIN },
-  brandContent: { flexGrow: 1, paddingBottom: 12 },
+  top: { paddingHorizontal: SCREEN_MARGIN, overflow: "hidden" },
   language: {
     alignSelf: "flex-end",
     flexDirection: "row",

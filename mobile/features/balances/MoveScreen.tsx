@@ -75,7 +75,7 @@ export function MoveScreen(): ReactElement {
         value={direction}
         onChange={setDirection}
       />
-      <QueryView query={home} skeleton={<ListSkeleton rowCount={2} />}>
+      <QueryView isSection query={home} skeleton={<ListSkeleton rowCount={2} />}>
         {({ line, wallet }) => {
           const balances = { wallet: wallet.balance, phone_balance: line.phoneBalance };
           return (

@@ -7,9 +7,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Column, Row } from "@/components/Stack";
+import { useIsShortScreen } from "@/hooks/useIsShortScreen";
 
 import { useCall, useCallController } from "./callContext";
-import { useIsShortScreen } from "./DialPad";
 import { RoundButton } from "./RoundButton";
 
 interface CallControlsProps {

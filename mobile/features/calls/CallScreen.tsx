@@ -11,13 +11,15 @@ import { Column, Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { SCREEN_MARGIN, SIZES } from "@/constants/theme";
 import { useNameLookup } from "@/features/contacts/useContacts";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useColors } from "@/hooks/useColors";
+import { useIsShortScreen } from "@/hooks/useIsShortScreen";
 
 import { useCall, useCallController } from "./callContext";
 import { CallControls } from "./CallControls";
 import type { CallState } from "./callMachine";
 import { CallWarning, getWarning } from "./CallWarning";
-import { DialPad, useIsShortScreen } from "./DialPad";
+import { DialPad } from "./DialPad";
 import { useCallStatusText } from "./useCallStatusText";
 
 const DISMISS_DELAY_MS = 2500;
@@ -44,6 +46,7 @@ export function CallScreen(): ReactElement {
   const isEnded = call.status === "ended";
   const isDismissing = shouldDismiss(call);
 
+  useAnnouncement(call.status !== "connected" && statusText);
   useEffect(() => Keyboard.dismiss(), []);
   useEffect(() => {
     if (!isDismissing) return undefined;

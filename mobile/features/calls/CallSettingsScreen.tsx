@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Switch } from "react-native";
 
 import {
   getGetDiscoverabilityQueryKey,
@@ -11,6 +10,7 @@ import {
 import { queryClient } from "@/api/queryClient";
 import { Avatar } from "@/components/Avatar";
 import { ListCard } from "@/components/Card";
+import { CachedDataNotice } from "@/components/ConnectionBanner";
 import { Header } from "@/components/Header";
 import { ListRow } from "@/components/ListRow";
 import { ErrorNotice } from "@/components/Notice";
@@ -18,15 +18,14 @@ import { QueryView } from "@/components/QueryView";
 import { ScrollScreen } from "@/components/Screen";
 import { SectionHeader } from "@/components/SectionHeader";
 import { ListSkeleton } from "@/components/Skeleton";
+import { Switch } from "@/components/Switch";
 import { TextLink } from "@/components/TextLink";
 import { useNameLookup } from "@/features/contacts/useContacts";
-import { useColors } from "@/hooks/useColors";
 
 import { useBlocking } from "./useBlocking";
 
 function DiscoverabilityCard({ isDiscoverable }: { isDiscoverable: boolean }): ReactElement {
   const { t } = useTranslation();
-  const colors = useColors();
   const update = useUpdateDiscoverability({
     mutation: {
       onSuccess: (data) => queryClient.setQueryData(getGetDiscoverabilityQueryKey(), data),
@@ -35,12 +34,10 @@ function DiscoverabilityCard({ isDiscoverable }: { isDiscoverable: boolean }): R
   const title = t("calls.settings.discoverable");
   const toggle = (
     <Switch
-      aria-label={title}
-      value={update.isPending ? update.variables.data.isDiscoverable : isDiscoverable}
-      disabled={update.isPending}
-      thumbColor={colors.headerText}
-      trackColor={{ true: colors.green, false: colors.fieldBorder }}
-      onValueChange={(value) => update.mutate({ data: { isDiscoverable: value } })}
+      label={title}
+      isOn={update.isPending ? update.variables.data.isDiscoverable : isDiscoverable}
+      isDisabled={update.isPending}
+      onChange={(value) => update.mutate({ data: { isDiscoverable: value } })}
     />
   );
   return (
@@ -100,6 +97,7 @@ export function CallSettingsScreen(): ReactElement {
   useListBlockedCallers();
   return (
     <ScrollScreen header={<Header title={t("calls.settings.title")} />}>
+      <CachedDataNotice query={discoverability} />
       <QueryView query={discoverability} skeleton={<ListSkeleton rowCount={3} />}>
         {({ isDiscoverable }) => (
           <>

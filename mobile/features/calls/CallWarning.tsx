@@ -8,6 +8,7 @@ import { Button } from "@/components/Button";
 import { Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { COLOR_SCHEMES, RADII } from "@/constants/theme";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { i18n } from "@/utils/i18n";
 import { showErrorToast } from "@/utils/toasts";
 
@@ -41,6 +42,7 @@ export function CallWarning(): ReactElement | null {
   const call = useCall();
   const controller = useCallController();
   const warning = getWarning(call);
+  useAnnouncement(warning);
   if (!warning) return null;
 
   async function callByCellular(): Promise<void> {

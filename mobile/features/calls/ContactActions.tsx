@@ -16,6 +16,7 @@ import { ErrorNotice } from "@/components/Notice";
 import { Text } from "@/components/Text";
 import { formatNumber, isMsisdn } from "@/features/contacts/numbers";
 import { useAppUsers } from "@/features/contacts/useContacts";
+import { useIsOnline } from "@/hooks/useIsOnline";
 
 import { useBlocking } from "./useBlocking";
 import type { Dialer } from "./useDialer";
@@ -61,6 +62,7 @@ export function ContactActions({ person, dialer, onClose }: ContactActionsProps)
   );
   const isAppUser = checkAppUser(number);
   const isNational = isMsisdn(number);
+  const canPay = useIsOnline() && isNational;
   const hasChoice = person.numbers.length > 1;
 
   function placeCall(type: "cellular" | "internet"): void {
@@ -104,14 +106,14 @@ export function ContactActions({ person, dialer, onClose }: ContactActionsProps)
           icon={ArrowRightLeft}
           tone="violet"
           label={t("contacts.sendMoney")}
-          isDisabled={!isNational}
+          isDisabled={!canPay}
           onPress={() => openForm("/transfer")}
         />
         <ActionTile
           icon={Plus}
           tone="amber"
           label={t("contacts.topUp")}
-          isDisabled={!isNational}
+          isDisabled={!canPay}
           onPress={() => openForm("/top-up")}
         />
       </ActionRow>

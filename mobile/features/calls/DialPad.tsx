@@ -1,12 +1,13 @@
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { Column, Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { SIZES } from "@/constants/theme";
 import { useColors } from "@/hooks/useColors";
+import { useIsShortScreen } from "@/hooks/useIsShortScreen";
 import { playTapHaptic } from "@/utils/haptics";
 import { DIAL_KEYS } from "@/utils/keyTones";
 
@@ -14,10 +15,6 @@ import { CYRILLIC_KEY_LETTERS, LATIN_KEY_LETTERS } from "./dialInput";
 
 export const DIAL_PAD_WIDTH = 288;
 const KEY_ROWS = [0, 3, 6, 9].map((start) => DIAL_KEYS.slice(start, start + 3));
-
-export function useIsShortScreen(): boolean {
-  return useWindowDimensions().height < 740;
-}
 
 interface DialPadProps {
   onKey: (key: string) => void;

@@ -19,12 +19,13 @@ import { Touchable } from "@/components/Touchable";
 import { SCREEN_MARGIN, SIZES } from "@/constants/theme";
 import { normalizeNumber } from "@/features/contacts/numbers";
 import { useColors } from "@/hooks/useColors";
+import { useIsShortScreen } from "@/hooks/useIsShortScreen";
 import { useStoredValue } from "@/hooks/useStoredValue";
 import { defineStoredValue } from "@/utils/storage";
 import { showErrorToast } from "@/utils/toasts";
 
 import { convertToKeys, formatKeys, MAX_KEY_COUNT } from "./dialInput";
-import { DIAL_PAD_WIDTH, DialPad, useIsShortScreen } from "./DialPad";
+import { DIAL_PAD_WIDTH, DialPad } from "./DialPad";
 import { KeypadMatches } from "./KeypadMatches";
 import { RoundButton } from "./RoundButton";
 import type { Dialer } from "./useDialer";

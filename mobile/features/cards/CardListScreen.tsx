@@ -18,10 +18,12 @@ import { IconButton } from "@/components/IconButton";
 import { Notice } from "@/components/Notice";
 import { QueryView } from "@/components/QueryView";
 import { ScrollScreen } from "@/components/Screen";
+import { Skeleton, SkeletonGroup } from "@/components/Skeleton";
 import { Column, Row } from "@/components/Stack";
 import { StateView } from "@/components/StateView";
 import { Text } from "@/components/Text";
-import { CardFace } from "@/features/payment/CardFace";
+import { RADII } from "@/constants/theme";
+import { CARD_FACE_HEIGHT, CardFace } from "@/features/payment/CardFace";
 import { formatCardName } from "@/features/payment/cardNumbers";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useSheet } from "@/hooks/useSheet";
@@ -71,6 +73,18 @@ function SavedCard({ card }: { card: BankCard }): ReactElement {
   );
 }
 
+function CardSkeleton(): ReactElement {
+  return (
+    <SkeletonGroup>
+      <Card>
+        <Skeleton width="100%" height={CARD_FACE_HEIGHT} radius={RADII.card} />
+        <Skeleton width="45%" height={14} />
+        <Skeleton width="30%" height={11} />
+      </Card>
+    </SkeletonGroup>
+  );
+}
+
 export function CardListScreen(): ReactElement {
   const { t } = useTranslation();
   const cards = useListCards();
@@ -87,7 +101,7 @@ export function CardListScreen(): ReactElement {
       onRefresh={cards.refetch}
     >
       <ConnectionBanner />
-      <QueryView query={cards}>
+      <QueryView query={cards} skeleton={<CardSkeleton />}>
         {(items) =>
           items.length > 0 ? (
             items.map((card) => <SavedCard key={card.id} card={card} />)

@@ -12,6 +12,8 @@ import { Column } from "@/components/Stack";
 import { useHome } from "@/features/lines/useHome";
 import { PayButton } from "@/features/payment/PayButton";
 import { useBalanceMask } from "@/hooks/useBalanceMask";
+import { useColors } from "@/hooks/useColors";
+import { useIsOnline } from "@/hooks/useIsOnline";
 import { formatNumber, isPositiveAmount } from "@/utils/amounts";
 
 import { CashbackHistory } from "./CashbackHistory";
@@ -23,6 +25,8 @@ function quoteTransfer(amount: string): Promise<Quote> {
 
 export function CashbackScreen(): ReactElement {
   const { t } = useTranslation();
+  const colors = useColors();
+  const isOnline = useIsOnline();
   const maskBalance = useBalanceMask();
   const balance = useHome().data?.wallet.cashbackBalance;
   const [section, setSection] = useState<"accruals" | "rates">("accruals");
@@ -37,7 +41,12 @@ export function CashbackScreen(): ReactElement {
         )}
       </Column>
       {isPositiveAmount(balance) && (
-        <PayButton label={t("cashback.transfer")} input={balance} fetchQuote={quoteTransfer} />
+        <PayButton
+          label={t("cashback.transfer")}
+          input={balance}
+          fetchQuote={quoteTransfer}
+          style={!isOnline && { backgroundColor: colors.headerFill }}
+        />
       )}
       <SegmentedControl
         isOnHeader

@@ -11,7 +11,7 @@ import { Header } from "@/components/Header";
 import { ErrorNotice, Notice } from "@/components/Notice";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
-import { Skeleton } from "@/components/Skeleton";
+import { Skeleton, SkeletonGroup } from "@/components/Skeleton";
 import { Column } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { SCREEN_MARGIN } from "@/constants/theme";
@@ -28,23 +28,14 @@ import { storedOutbox } from "./outbox";
 import { useIsAgentTyping, useReadReceipt, useThread } from "./useThread";
 
 function ThreadSkeleton(): ReactElement {
-  const { t } = useTranslation();
   return (
-    <Column
-      accessible
-      role="progressbar"
-      aria-label={t("common.loading")}
-      grow
-      gap={10}
-      justify="flex-end"
-      style={styles.padded}
-    >
+    <SkeletonGroup grow gap={10} justify="flex-end" style={styles.padded}>
       <Skeleton width="62%" height={64} radius={17} />
       <Column align="flex-end">
         <Skeleton width="54%" height={48} radius={17} />
       </Column>
       <Skeleton width="72%" height={84} radius={17} />
-    </Column>
+    </SkeletonGroup>
   );
 }
 

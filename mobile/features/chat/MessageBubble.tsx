@@ -13,6 +13,7 @@ import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { SIZES } from "@/constants/theme";
 import { useServices } from "@/context/environment";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useColors } from "@/hooks/useColors";
 import { useIsSocketConnected } from "@/hooks/useIsSocketConnected";
 import { formatTime } from "@/utils/dates";
@@ -128,6 +129,7 @@ function FailureActions({
 }): ReactElement {
   const { t } = useTranslation();
   const { photos } = useServices();
+  useAnnouncement(refusal || t("chat.retry"));
   return (
     <Column align="flex-end">
       {refusal ? (
@@ -135,7 +137,7 @@ function FailureActions({
           {refusal}
         </Text>
       ) : null}
-      <Row aria-live="polite">
+      <Row>
         <Touchable
           label={t("chat.retry")}
           onPress={() => void retryMessage(clientId)}

@@ -36,7 +36,7 @@ function FineRow({ fine, isSelected, onChange }: FineRowProps): ReactElement {
           <Column grow>
             <Text weight="semibold">{fine.violation}</Text>
           </Column>
-          <Text weight="semibold" isTabular>
+          <Text weight="semibold" isTabular maxFontSizeMultiplier={1.4}>
             {formatNumber(fine.amount)}
           </Text>
         </Row>

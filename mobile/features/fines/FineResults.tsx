@@ -13,6 +13,7 @@ import { Text } from "@/components/Text";
 import { PaymentSteps } from "@/features/payment/PaymentSteps";
 import { getResult, type Result, RESULT_STYLES } from "@/features/payment/results";
 import { useTransaction } from "@/features/payment/useTransaction";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { formatMoney } from "@/utils/amounts";
 
 export type FineResult = { fine: Fine } & ({ transaction: Transaction } | { refusal: string });
@@ -27,6 +28,7 @@ interface ResultRowProps {
 function ResultRow({ fine, result, reason, onPress }: ResultRowProps): ReactElement {
   const { t } = useTranslation();
   const status = `${t(`payment.results.${result}`)} · ${formatMoney(fine.amount)}`;
+  useAnnouncement(`${fine.violation}. ${status}`);
   return (
     <ListRow
       leading={<IconTile icon={RESULT_STYLES[result].icon} tone={RESULT_STYLES[result].tone} />}

@@ -22,6 +22,7 @@ import { ListRow } from "@/components/ListRow";
 import { ErrorNotice } from "@/components/Notice";
 import { ScrollScreen } from "@/components/Screen";
 import { SectionHeader } from "@/components/SectionHeader";
+import { ListSkeleton } from "@/components/Skeleton";
 import { Column, Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { CheckRow } from "@/features/payment/CheckRow";
@@ -75,17 +76,19 @@ export function FinesScreen(): ReactElement {
       </CheckRow>
       <Button label={t("fines.search")} isDisabled={!isOnline} onPress={() => void search()} />
       {isOnline && <ErrorNotice error={vehicles.error} onRetry={() => void vehicles.refetch()} />}
+      {vehicles.isPending && <ListSkeleton rowCount={1} />}
       {vehicles.data?.length ? (
         <>
           <SectionHeader title={t("fines.saved")} />
           <ListCard>
             {vehicles.data.map(({ number }) => (
-              <Row key={number} gap={4}>
+              <Row key={number} style={{ marginRight: -12 }}>
                 <Column grow>
                   <ListRow
                     leading={<IconTile icon={isPlate(number) ? CarFront : IdCard} tone="red" />}
                     title={number}
                     subtitle={t(isPlate(number) ? "payment.plate" : "fines.licence")}
+                    trailing={false}
                     onPress={() => openFines(number)}
                   />
                 </Column>

@@ -9,7 +9,7 @@ import { StyleSheet } from "react-native";
 import type { Home } from "@/api/generated/endpoints.schemas";
 import { Hero } from "@/components/Header";
 import { IconButton } from "@/components/IconButton";
-import { LargeAmount } from "@/components/LargeAmount";
+import { LargeAmount, UNKNOWN_AMOUNT } from "@/components/LargeAmount";
 import { Skeleton } from "@/components/Skeleton";
 import { Column, Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
@@ -26,13 +26,12 @@ import { LineSelector } from "./LineSelector";
 
 interface BalanceTileProps {
   label: string;
-  value: string | number | undefined;
+  /** Undefined while it loads. */
+  text: string | undefined;
   href: Href;
 }
 
-function BalanceTile({ label, value, href }: BalanceTileProps): ReactElement {
-  const maskBalance = useBalanceMask();
-  const text = value === undefined ? "" : maskBalance(formatNumber(value));
+function BalanceTile({ label, text = "", href }: BalanceTileProps): ReactElement {
   return (
     <Touchable
       label={`${label} ${text}`}
@@ -59,12 +58,24 @@ function BalanceTile({ label, value, href }: BalanceTileProps): ReactElement {
   );
 }
 
-export function HomeHero({ home }: { home: Home | undefined }): ReactElement {
+interface HomeHeroProps {
+  home: Home | undefined;
+  hasFailed: boolean;
+}
+
+export function HomeHero({ home, hasFailed }: HomeHeroProps): ReactElement {
   const { t } = useTranslation();
   const maskBalance = useBalanceMask();
   const areBalancesHidden = useStoredValue(storedAreBalancesHidden);
   const nextFee = home?.line.nextFee;
   const unreadCount = home?.unreadNotificationCount;
+
+  function formatBalance(value: string | number | undefined): string | undefined {
+    if (value !== undefined) return maskBalance(formatNumber(value));
+    return hasFailed ? UNKNOWN_AMOUNT : undefined;
+  }
+
+  const phoneBalance = formatBalance(home?.line.phoneBalance);
   return (
     <Hero>
       <Row gap={8}>
@@ -88,14 +99,20 @@ export function HomeHero({ home }: { home: Home | undefined }): ReactElement {
           <Text variant="caption" color="headerMuted">
             {t("common.phoneBalance")}
           </Text>
-          {home ? (
-            <LargeAmount isOnHeader text={maskBalance(formatNumber(home.line.phoneBalance))} />
+          {phoneBalance ? (
+            <LargeAmount isOnHeader text={phoneBalance} />
           ) : (
             <Skeleton width={150} height={44} isOnHeader />
           )}
         </Column>
         {nextFee && (
-          <Text variant="small" color="headerMuted" align="right" style={styles.nextFee}>
+          <Text
+            variant="small"
+            color="headerMuted"
+            align="right"
+            maxFontSizeMultiplier={1.4}
+            style={styles.nextFee}
+          >
             {t("home.nextFee", { amount: formatNumber(nextFee.amount) })}
             {"\n"}
             {t("home.nextFeeDate", { date: formatShortDate(nextFee.dueOn) })}
@@ -103,13 +120,21 @@ export function HomeHero({ home }: { home: Home | undefined }): ReactElement {
         )}
       </Row>
       <Row gap={8} align="stretch">
-        <BalanceTile label={t("common.wallet")} value={home?.wallet.balance} href="/wallet" />
+        <BalanceTile
+          label={t("common.wallet")}
+          text={formatBalance(home?.wallet.balance)}
+          href="/wallet"
+        />
         <BalanceTile
           label={t("common.cashback")}
-          value={home?.wallet.cashbackBalance}
+          text={formatBalance(home?.wallet.cashbackBalance)}
           href="/cashback"
         />
-        <BalanceTile label={t("points.title")} value={home?.points.balance} href="/points" />
+        <BalanceTile
+          label={t("points.title")}
+          text={formatBalance(home?.points.balance)}
+          href="/points"
+        />
       </Row>
     </Hero>
   );
@@ -117,6 +142,6 @@ export function HomeHero({ home }: { home: Home | undefined }): ReactElement {
 
 const styles = StyleSheet.create({
   phoneBalance: { marginVertical: 4, flexWrap: "wrap" },
-  nextFee: { paddingBottom: 4 },
+  nextFee: { flexGrow: 1, paddingBottom: 4 },
   tile: { flex: 1, gap: 1, paddingHorizontal: 12, paddingVertical: 10, borderRadius: RADII.tile },
 });

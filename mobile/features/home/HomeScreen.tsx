@@ -17,7 +17,10 @@ export function HomeScreen({ children }: PropsWithChildren): ReactElement {
   const { t } = useTranslation();
   const home = useHome();
   return (
-    <ScrollScreen hero={<HomeHero home={home.data} />} onRefresh={home.refetch}>
+    <ScrollScreen
+      hero={<HomeHero home={home.data} hasFailed={home.isLoadingError} />}
+      onRefresh={home.refetch}
+    >
       <ConnectionBanner />
       <CachedDataNotice query={home} />
       <StaleLineNotice snapshot={home.data?.line} />
@@ -26,7 +29,7 @@ export function HomeScreen({ children }: PropsWithChildren): ReactElement {
         title={t("home.packages")}
         action={{ label: t("usage.title"), onPress: () => router.push("/usage") }}
       />
-      <QueryView query={home} skeleton={<PackageGaugesSkeleton />}>
+      <QueryView isSection query={home} skeleton={<PackageGaugesSkeleton />}>
         {({ packages }) => <PackageGauges packages={packages} />}
       </QueryView>
       {children}

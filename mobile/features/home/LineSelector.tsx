@@ -16,6 +16,8 @@ import { useColors } from "@/hooks/useColors";
 import { useSheet } from "@/hooks/useSheet";
 import { formatMsisdn } from "@/utils/phoneNumbers";
 
+const NO_BREAK_SPACE = "\u00A0";
+
 /** Opens the switcher also without `line`, so that a line that fails to load can be left. */
 export function LineSelector({ line }: { line: Line | undefined }): ReactElement {
   const { t } = useTranslation();
@@ -34,13 +36,24 @@ export function LineSelector({ line }: { line: Line | undefined }): ReactElement
             <Avatar name={getLineName(line)} isPrimary={line.isPrimary} />
             <Column grow>
               <Row gap={4}>
-                <Text weight="semibold" color="headerText" numberOfLines={1} style={styles.name}>
+                <Text
+                  weight="semibold"
+                  color="headerText"
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={1.4}
+                  style={styles.name}
+                >
                   {getLineName(line)}
                 </Text>
                 {chevron}
               </Row>
-              <Text variant="caption" color="headerMuted" numberOfLines={2}>
-                {formatMsisdn(line.msisdn)} · {line.tariffName}
+              <Text
+                variant="caption"
+                color="headerMuted"
+                numberOfLines={2}
+                maxFontSizeMultiplier={1.4}
+              >
+                {formatMsisdn(line.msisdn)} · {line.tariffName.replaceAll(" ", NO_BREAK_SPACE)}
               </Text>
             </Column>
           </>

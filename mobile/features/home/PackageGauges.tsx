@@ -63,11 +63,17 @@ function PackageGauge({
           {unit}
         </Text>
       </GaugeRing>
-      <Text variant="caption" weight="semibold" align="center" color={sum ? "text" : "muted"}>
+      <Text
+        variant="caption"
+        weight="semibold"
+        align="center"
+        maxFontSizeMultiplier={1.3}
+        color={sum ? "text" : "muted"}
+      >
         {sum ? total : t("lines.noPackage")}
       </Text>
       {sum && (
-        <Text variant="small" color="muted" align="center">
+        <Text variant="small" color="muted" align="center" maxFontSizeMultiplier={1.3}>
           {expiry}
         </Text>
       )}

@@ -10,6 +10,7 @@ import { linkLine, requestLinkOtp } from "@/api/generated/endpoints";
 import { awaitOtpDelivery } from "@/api/otp";
 import { refreshAccountData } from "@/api/queryClient";
 import { Button } from "@/components/Button";
+import { ConnectionBanner } from "@/components/ConnectionBanner";
 import { FormField, PhoneField } from "@/components/FormField";
 import { Header } from "@/components/Header";
 import { ErrorNotice, Notice } from "@/components/Notice";
@@ -73,6 +74,7 @@ export function AddLineScreen(): ReactElement {
         />
       }
     >
+      <ConnectionBanner />
       <PhoneField control={form.control} name="msisdn" label={t("common.phoneNumber")} />
       <FormField
         control={form.control}

@@ -41,7 +41,7 @@ export function LineChooser(props: LineChooserProps): ReactElement {
   }
 
   return (
-    <QueryView query={lines} skeleton={<ListSkeleton rowCount={2} />}>
+    <QueryView isSection query={lines} skeleton={<ListSkeleton rowCount={2} />}>
       {({ items, maxCount }) => (
         <>
           <CachedDataNotice query={lines} />

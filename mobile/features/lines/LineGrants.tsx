@@ -13,6 +13,7 @@ import { ListSkeleton } from "@/components/Skeleton";
 import { Text } from "@/components/Text";
 import { TextLink } from "@/components/TextLink";
 import { useConfirmedRequest } from "@/hooks/useConfirmedRequest";
+import { useIsOnline } from "@/hooks/useIsOnline";
 import { formatShortDate } from "@/utils/dates";
 import { formatMsisdn } from "@/utils/phoneNumbers";
 
@@ -20,6 +21,7 @@ import { formatMsisdn } from "@/utils/phoneNumbers";
 export function LineGrants(): ReactElement {
   const { t } = useTranslation();
   const grants = useListLineGrants({ query: { staleTime: 0 } });
+  const isCached = !useIsOnline() && grants.data !== undefined;
   const revocation = useConfirmedRequest((grant: LineGrant) => revokeLineGrant(grant.id));
 
   function renderGrant(grant: LineGrant): ReactElement {
@@ -49,7 +51,7 @@ export function LineGrants(): ReactElement {
   return (
     <>
       <SectionHeader title={t("lines.grants")} />
-      <ErrorNotice error={grants.error} onRetry={() => void grants.refetch()} />
+      {!isCached && <ErrorNotice error={grants.error} onRetry={() => void grants.refetch()} />}
       {renderGrants()}
       {revocation.item && (
         <ConfirmSheet

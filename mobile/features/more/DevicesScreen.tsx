@@ -56,7 +56,7 @@ export function DevicesScreen({ children }: PropsWithChildren): ReactElement {
       <CachedDataNotice query={devices} />
       {children}
       <SectionHeader title={t("more.devices")} />
-      <QueryView query={devices} skeleton={<ListSkeleton rowCount={2} />}>
+      <QueryView isSection query={devices} skeleton={<ListSkeleton rowCount={2} />}>
         {({ items }) => (
           <>
             <ListCard>{items.map(renderDevice)}</ListCard>

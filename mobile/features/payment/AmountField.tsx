@@ -52,11 +52,12 @@ export function AmountField<Values extends FieldValues, Output>(
         name={name}
         label={label ?? t("payment.amount")}
         isLarge
+        placeholder="0"
         keyboardType="decimal-pad"
         maxLength={20}
         error={getError()}
         trailing={
-          <Text color="muted" style={styles.currency}>
+          <Text color="muted" maxFontSizeMultiplier={1.6} style={styles.currency}>
             {CURRENCY}
           </Text>
         }

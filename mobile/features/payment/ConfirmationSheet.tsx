@@ -42,6 +42,7 @@ function QuoteSummary({ quote }: { quote: Quote }): ReactElement {
       </Card>
       {quote.duplicatePaidAt && (
         <Notice
+          isAnnounced
           tone="amber"
           message={t("payment.duplicate", { time: formatTime(quote.duplicatePaidAt) })}
         />

@@ -43,8 +43,14 @@ export function PaymentLayout(props: PropsWithChildren<PaymentLayoutProps>): Rea
       {isOnline && props.errorNotice}
       {totals && (
         <Row justify="space-between" style={styles.totals}>
-          <Text color="muted">{`${t("payment.fee")} ${formatMoney(totals.fee)}`}</Text>
-          <Text weight="semibold">{`${t("payment.total")} ${formatMoney(totals.total)}`}</Text>
+          <Text
+            color="muted"
+            maxFontSizeMultiplier={1.4}
+          >{`${t("payment.fee")} ${formatMoney(totals.fee)}`}</Text>
+          <Text
+            weight="semibold"
+            maxFontSizeMultiplier={1.4}
+          >{`${t("payment.total")} ${formatMoney(totals.total)}`}</Text>
         </Row>
       )}
       <Button

@@ -5,7 +5,8 @@ import { convertToApiError } from "@/api/errors";
 import { createPin, useGetPinStatus } from "@/api/generated/endpoints";
 import { TRANSIENT_QUERY_OPTIONS } from "@/api/queryClient";
 import { QueryView } from "@/components/QueryView";
-import { Skeleton } from "@/components/Skeleton";
+import { Skeleton, SkeletonGroup } from "@/components/Skeleton";
+import { RADII } from "@/constants/theme";
 
 import { NewPinEntry, PinEntry, type SubmitPin } from "./PinEntry";
 
@@ -34,8 +35,15 @@ export function PinPrompt(props: PinPromptProps): ReactElement {
     return onCreated(pin);
   }
 
+  const skeleton = (
+    <SkeletonGroup align="center" gap={14}>
+      <Skeleton width="50%" height={24} />
+      <Skeleton width="80%" height={18} />
+      <Skeleton width="100%" height={62} radius={RADII.card} />
+    </SkeletonGroup>
+  );
   return (
-    <QueryView query={status} skeleton={<Skeleton width="100%" height={136} />}>
+    <QueryView query={status} skeleton={skeleton}>
       {({ isSet }) =>
         isSet ? (
           <PinEntry title={t("pin.enterTitle")} message={message} submitPin={submitPin} />

@@ -1,6 +1,6 @@
-import { type ReactElement, useEffect } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Animated, { ZoomIn } from "react-native-reanimated";
 
 import type { Transaction } from "@/api/generated/endpoints.schemas";
@@ -8,6 +8,7 @@ import { LargeAmount } from "@/components/LargeAmount";
 import { Column } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { ANIMATION_DURATION_MS } from "@/constants/theme";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useColors } from "@/hooks/useColors";
 import { formatNumber } from "@/utils/amounts";
 
@@ -20,9 +21,10 @@ export function ResultSummary({ transaction }: { transaction: Transaction }): Re
   const colors = useColors();
   const result = getResult(transaction);
   const { icon: Icon, color } = RESULT_STYLES[result];
+  const isMarkLight = result === "pending" || result === "checkLater";
   const isSent = result === "success" && isOutgoingTransfer(transaction);
   const title = t(isSent ? "payment.sent" : `payment.results.${result}`);
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useAnnouncement(title);
   return (
     <Column align="center" gap={4} style={styles.summary}>
       <Animated.View
@@ -31,7 +33,7 @@ export function ResultSummary({ transaction }: { transaction: Transaction }): Re
         style={[styles.halo, { backgroundColor: `${color}38` }]}
       >
         <View style={[styles.mark, { backgroundColor: color }]}>
-          <Icon size={36} color={colors.headerText} />
+          <Icon size={36} color={isMarkLight ? colors.onPrimary : colors.headerText} />
         </View>
       </Animated.View>
       <Text role="heading" variant="title" color="headerText">

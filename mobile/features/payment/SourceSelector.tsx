@@ -61,7 +61,7 @@ export function SourceSelector(props: SourceSelectorProps): ReactElement {
 
   const isWallet = balanceType === "wallet";
   const balanceRow: RowContent = {
-    leading: <IconTile icon={isWallet ? Wallet : Smartphone} tone={isWallet ? "amber" : "blue"} />,
+    leading: <IconTile icon={isWallet ? Wallet : Smartphone} tone={isWallet ? "amber" : "green"} />,
     title: t(isWallet ? "common.wallet" : "common.phoneBalance"),
     subtitle: home && formatMoney(isWallet ? home.wallet.balance : home.line.phoneBalance),
   };

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
+import { CachedDataNotice } from "@/components/ConnectionBanner";
 import { DetailRow } from "@/components/DetailRow";
 import { Hero, TitleBar } from "@/components/Header";
 import { QueryView } from "@/components/QueryView";
@@ -36,6 +37,7 @@ export function TransactionScreen({ isReceipt }: TransactionScreenProps): ReactE
   const footer = isReceipt && <Button label={t("common.done")} onPress={goBack} />;
   return (
     <ScrollScreen hero={hero} footer={footer} onRefresh={query.refetch}>
+      <CachedDataNotice query={query} />
       <QueryView query={query}>
         {(transaction) => (
           <>

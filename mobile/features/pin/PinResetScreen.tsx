@@ -5,6 +5,7 @@ import KeyRound from "lucide-react-native/icons/key-round";
 import RotateCcwKey from "lucide-react-native/icons/rotate-ccw-key";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import {
   cancelPinReset,
@@ -23,6 +24,7 @@ import { ErrorNotice } from "@/components/Notice";
 import { OtpEntry } from "@/components/OtpEntry";
 import { QueryView } from "@/components/QueryView";
 import { ScrollScreen } from "@/components/Screen";
+import { Column } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { StateView } from "@/components/StateView";
 import { WaitNotice } from "@/components/WaitNotice";
@@ -75,27 +77,31 @@ function ResetSteps(): ReactElement {
 
   if (request) {
     return (
-      <>
-        <Text role="heading" variant="heading" align="center">
-          {t("common.otp.title")}
-        </Text>
-        <Text color="muted" align="center">
-          {t("pin.reset.codeSent")}
-        </Text>
+      <Column gap={20} style={styles.step}>
+        <Column gap={6}>
+          <Text role="heading" variant="heading" align="center">
+            {t("common.otp.title")}
+          </Text>
+          <Text color="muted" align="center">
+            {t("pin.reset.codeSent")}
+          </Text>
+        </Column>
         <OtpEntry
           resendAt={request.resendAt}
           verifyOtp={(otp) => confirmReset(otp, request.newPin)}
           resendOtp={() => requestPinResetOtp()}
         />
-      </>
+      </Column>
     );
   }
   return isStarted ? (
-    <NewPinEntry
-      title={t("pin.newTitle")}
-      message={t("pin.createMessage")}
-      submitPin={requestOtp}
-    />
+    <Column gap={20} style={styles.step}>
+      <NewPinEntry
+        title={t("pin.newTitle")}
+        message={t("pin.createMessage")}
+        submitPin={requestOtp}
+      />
+    </Column>
   ) : (
     <StateView
       icon={RotateCcwKey}
@@ -141,3 +147,5 @@ export function PinResetScreen(): ReactElement {
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({ step: { paddingTop: 16 } });

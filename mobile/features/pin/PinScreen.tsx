@@ -20,7 +20,7 @@ import { showSuccessToast } from "@/utils/toasts";
 export function PinScreen(): ReactElement {
   const { t } = useTranslation();
   const [currentPin, setCurrentPin] = useState<string>();
-  const hasPin = useGetPinStatus({ query: TRANSIENT_QUERY_OPTIONS }).data?.isSet;
+  const status = useGetPinStatus({ query: TRANSIENT_QUERY_OPTIONS });
 
   function reportSaved(): void {
     showSuccessToast(t("pin.saved"));
@@ -30,9 +30,11 @@ export function PinScreen(): ReactElement {
   return (
     <ScrollScreen header={<Header title={t("pin.title")} />}>
       <ConnectionBanner />
-      <Column align="center" style={{ marginTop: 16 }}>
-        <IconTile icon={LockKeyhole} tone="amber" size={52} />
-      </Column>
+      {!status.isLoadingError && (
+        <Column align="center" style={{ marginTop: 16 }}>
+          <IconTile icon={LockKeyhole} tone="amber" size={52} />
+        </Column>
+      )}
       {currentPin ? (
         <NewPinEntry
           title={t("pin.newTitle")}
@@ -46,7 +48,7 @@ export function PinScreen(): ReactElement {
           onCreated={reportSaved}
         />
       )}
-      {hasPin && !currentPin && (
+      {status.data?.isSet && !currentPin && (
         <Button
           variant="link"
           label={t("pin.reset.forgot")}

@@ -33,9 +33,11 @@ function PointsBalance({ points }: { points: Points | undefined }): ReactElement
       <Text variant="display" color="primary">
         {formatNumber(points.balance)}
       </Text>
-      <Text variant="caption" color="headerMuted" maxFontSizeMultiplier={1.4}>
-        {t("points.thisMonth", { points: formatNumber(points.earnedThisMonth) })}
-      </Text>
+      {points.earnedThisMonth > 0 && (
+        <Text variant="caption" color="headerMuted" maxFontSizeMultiplier={1.4}>
+          {t("points.thisMonth", { points: formatNumber(points.earnedThisMonth) })}
+        </Text>
+      )}
     </Column>
   );
 }

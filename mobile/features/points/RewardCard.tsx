@@ -9,6 +9,7 @@ import { IconTile } from "@/components/IconTile";
 import { Column } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { PACKAGE_STYLES } from "@/features/lines/packageStyles";
+import { useIsOnline } from "@/hooks/useIsOnline";
 import { formatNumber } from "@/utils/amounts";
 
 import { formatPoints } from "./formatPoints";
@@ -21,7 +22,9 @@ interface RewardCardProps {
 
 export function RewardCard({ reward, balance, onExchange }: RewardCardProps): ReactElement {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const shortfall = reward.costPoints - balance;
+  const validity = t("points.days", { count: reward.validityDays }).replace(" ", "\u00A0");
 
   function getButtonLabel(): string {
     if (!reward.available) return t("points.unavailable");
@@ -35,14 +38,14 @@ export function RewardCard({ reward, balance, onExchange }: RewardCardProps): Re
       <Column gap={2} style={styles.description}>
         <Text variant="title">{reward.name}</Text>
         <Text variant="small" color="muted">
-          {formatPoints(reward.costPoints)} · {t("points.days", { count: reward.validityDays })}
+          {formatPoints(reward.costPoints)} · {validity}
         </Text>
       </Column>
       <Button
         isCompact
         variant="tinted"
         label={getButtonLabel()}
-        isDisabled={!reward.available || shortfall > 0}
+        isDisabled={!isOnline || !reward.available || shortfall > 0}
         onPress={onExchange}
         style={styles.button}
       />

@@ -29,6 +29,7 @@ export function AccountLookupNotice({
   );
   return (
     <Notice
+      isAnnounced
       tone="green"
       icon={CircleCheck}
       message={holderName ?? t("providers.accountFound")}

@@ -28,7 +28,7 @@ function ProviderRow({ provider }: { provider: Provider }): ReactElement {
     <ListRow
       title={provider.name}
       leading={<CategoryTile category={provider.category} />}
-      trailing={cashbackBadge}
+      footer={cashbackBadge}
       onPress={() => router.push(`/providers/${provider.id}`)}
     />
   );

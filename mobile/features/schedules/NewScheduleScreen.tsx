@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { createSchedule, saveTemplate } from "@/api/generated/endpoints";
 import type { ScheduleTerms } from "@/api/generated/endpoints.schemas";
 import { ListCard } from "@/components/Card";
+import { ConnectionBanner } from "@/components/ConnectionBanner";
 import { Header } from "@/components/Header";
 import { QueryView } from "@/components/QueryView";
 import { ScrollScreen } from "@/components/Screen";
@@ -43,6 +44,7 @@ export function NewScheduleScreen(): ReactElement {
   }
   return (
     <ScrollScreen header={<Header title={t("schedules.add")} />}>
+      <ConnectionBanner />
       <QueryView query={query}>
         {({ templates }) =>
           templates.length === 0 ? (

@@ -14,6 +14,7 @@ export type Payee = Pick<
 interface PayeeRowProps {
   payee: Payee;
   trailing?: ReactNode;
+  footer?: ReactNode;
   isSelected?: boolean;
   isDisabled?: boolean;
   onPress?: () => void;

@@ -34,7 +34,7 @@ export function TemplateListScreen(): ReactElement {
               {templates.map((template) => (
                 <Row key={template.id} style={{ marginRight: -12 }}>
                   <Column grow>
-                    <TemplateRow template={template} />
+                    <TemplateRow isNarrow template={template} />
                   </Column>
                   <IconButton
                     icon={Pencil}

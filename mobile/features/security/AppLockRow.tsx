@@ -2,19 +2,17 @@ import { useMutation } from "@tanstack/react-query";
 import FingerprintPattern from "lucide-react-native/icons/fingerprint-pattern";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Switch } from "react-native";
 
 import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/ListRow";
+import { Switch } from "@/components/Switch";
 import { storedIsAppLockEnabled } from "@/hooks/useAppLock";
 import { useServices } from "@/context/environment";
-import { useColors } from "@/hooks/useColors";
 import { useStoredValue } from "@/hooks/useStoredValue";
 import { showErrorToast } from "@/utils/toasts";
 
 export function AppLockRow(): ReactElement {
   const { t } = useTranslation();
-  const colors = useColors();
   const { deviceSecurity } = useServices();
   const isEnabled = useStoredValue(storedIsAppLockEnabled);
   const change = useMutation({
@@ -34,12 +32,10 @@ export function AppLockRow(): ReactElement {
       subtitle={t("security.appLockHint")}
       trailing={
         <Switch
-          aria-label={t("security.appLock")}
-          value={isEnabled}
-          disabled={change.isPending}
-          thumbColor={colors.headerText}
-          trackColor={{ true: colors.green, false: colors.fieldBorder }}
-          onValueChange={(value) => change.mutate(value)}
+          label={t("security.appLock")}
+          isOn={isEnabled}
+          isDisabled={change.isPending}
+          onChange={(value) => change.mutate(value)}
         />
       }
     />

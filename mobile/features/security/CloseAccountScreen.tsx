@@ -96,7 +96,7 @@ export function CloseAccountScreen(): ReactElement {
       }
     >
       <CachedDataNotice query={status} />
-      <QueryView query={status} skeleton={<ListSkeleton rowCount={1} />}>
+      <QueryView isSection query={status} skeleton={<ListSkeleton rowCount={1} />}>
         {(data) => !isClosable(data) && <RequiredSteps {...data} />}
       </QueryView>
       <SectionHeader title={t("security.close.consequences")} />

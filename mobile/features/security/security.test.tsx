@@ -108,7 +108,7 @@ describe("the app lock", () => {
     [-3_600_000, true],
   ])("after %d ms in the background, is locked: %s", async (elapsedMs, expected) => {
     const { deviceSecurity } = await renderApp("/devices");
-    fireEvent(await screen.findByLabelText("App lock"), "valueChange", true);
+    fireEvent.press(await screen.findByRole("switch", { name: "App lock" }));
     await waitFor(() => expect(storedIsAppLockEnabled.get()).toBe(true));
     deviceSecurity.authenticate.mockResolvedValue(false);
 
@@ -124,7 +124,7 @@ describe("the app lock", () => {
     const { deviceSecurity } = await renderApp("/devices");
     deviceSecurity.canAuthenticate.mockResolvedValue(false);
 
-    fireEvent(await screen.findByLabelText("App lock"), "valueChange", true);
+    fireEvent.press(await screen.findByRole("switch", { name: "App lock" }));
 
     expect(await screen.findByText(/Set up a screen lock/)).toBeOnTheScreen();
     expect(storedIsAppLockEnabled.get()).toBe(false);

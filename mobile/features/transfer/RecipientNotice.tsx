@@ -24,7 +24,7 @@ export function RecipientNotice({ recipient, onTopUp }: RecipientNoticeProps): R
   if (error?.code === "recipient_not_found") {
     return (
       <>
-        <Notice tone="amber" message={error.message} />
+        <Notice isAnnounced tone="amber" message={error.message} />
         <Button
           isCompact
           variant="secondary"
@@ -37,8 +37,8 @@ export function RecipientNotice({ recipient, onTopUp }: RecipientNoticeProps): R
   }
   if (!data) return <ErrorNotice error={error} onRetry={recipient.refetch} />;
   return data.isForeign ? (
-    <Notice tone="blue" icon={Globe} message={data.description} />
+    <Notice isAnnounced tone="blue" icon={Globe} message={data.description} />
   ) : (
-    <Notice tone="green" icon={CircleCheck} message={data.description} />
+    <Notice isAnnounced tone="green" icon={CircleCheck} message={data.description} />
   );
 }

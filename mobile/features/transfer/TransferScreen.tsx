@@ -107,6 +107,8 @@ export function TransferScreen(): ReactElement {
           autoComplete="off"
           maxLength={32}
           formatInput={formatRecipientInput}
+          // A card number must stay whole beside the two buttons.
+          maxFontSizeMultiplier={1.2}
           style={isNarrow && styles.narrowField}
           trailing={
             <Row style={styles.fieldActions}>

@@ -27,11 +27,11 @@ export function UsageRow({ record }: { record: UsageRecord }): ReactElement {
       subtitle={`${describeKind(record)} · ${formatTime(record.at)}`}
       trailing={
         <Column align="flex-end" gap={1}>
-          <Text weight="semibold" isTabular>
+          <Text weight="semibold" isTabular maxFontSizeMultiplier={1.4}>
             {formatVolume(record)}
           </Text>
           {isPositiveAmount(record.charge) && (
-            <Text variant="caption" color="red" isTabular>
+            <Text variant="caption" color="red" isTabular maxFontSizeMultiplier={1.2}>
               {formatMoney(`-${record.charge}`)}
             </Text>
           )}

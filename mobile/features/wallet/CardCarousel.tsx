@@ -10,9 +10,9 @@ import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/ListRow";
 import { ErrorNotice } from "@/components/Notice";
 import { SectionHeader } from "@/components/SectionHeader";
-import { Skeleton } from "@/components/Skeleton";
+import { Skeleton, SkeletonGroup } from "@/components/Skeleton";
 import { Touchable } from "@/components/Touchable";
-import { SCREEN_MARGIN } from "@/constants/theme";
+import { RADII, SCREEN_MARGIN } from "@/constants/theme";
 import { CARD_FACE_HEIGHT, CardFace } from "@/features/payment/CardFace";
 import { describeExpiry, formatCardName } from "@/features/payment/cardNumbers";
 import { useIsOnline } from "@/hooks/useIsOnline";
@@ -29,7 +29,13 @@ export function CardCarousel(): ReactElement | null {
 
   function renderCards(): ReactElement {
     if (!cards && error) return <ErrorNotice error={error} onRetry={() => void refetch()} />;
-    if (!cards) return <Skeleton width="100%" height={CARD_FACE_HEIGHT} />;
+    if (!cards) {
+      return (
+        <SkeletonGroup>
+          <Skeleton width="100%" height={CARD_FACE_HEIGHT} radius={RADII.card} />
+        </SkeletonGroup>
+      );
+    }
     if (cards.length === 0) {
       return (
         <ListCard>

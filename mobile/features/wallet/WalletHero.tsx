@@ -12,7 +12,7 @@ import { StyleSheet } from "react-native";
 import { ActionRow, ActionTile } from "@/components/ActionTile";
 import { Hero, TitleBar } from "@/components/Header";
 import { IconButton } from "@/components/IconButton";
-import { LargeAmount } from "@/components/LargeAmount";
+import { LargeAmount, UNKNOWN_AMOUNT } from "@/components/LargeAmount";
 import { Skeleton } from "@/components/Skeleton";
 import { Column } from "@/components/Stack";
 import { Text } from "@/components/Text";
@@ -30,6 +30,7 @@ function WalletBalance(): ReactElement {
   const home = useHome();
   const maskBalance = useBalanceMask();
   const isCached = !useIsOnline() || home.isRefetchError;
+  if (home.isLoadingError) return <LargeAmount isOnHeader text={UNKNOWN_AMOUNT} />;
   if (!home.data) return <Skeleton width={200} height={68} isOnHeader />;
   const { balance, cashbackBalance } = home.data.wallet;
   const cashback = `${t("common.cashback")} ${maskBalance(formatMoney(cashbackBalance))}`;
