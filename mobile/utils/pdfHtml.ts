@@ -21,6 +21,9 @@ const STYLES = `
   tr { break-inside: avoid; }
   th, td { padding: 5pt 4pt; border-bottom: 0.5pt solid ${colors.fieldBorder}; text-align: left; }
   th { color: ${colors.muted}; font-weight: normal; }
+  thead th { border-bottom: 1pt solid ${colors.text}; color: ${colors.text}; font-weight: bold; }
+  .details td { font-weight: bold; }
+  .details + table { margin-top: 24pt; }
   .numeric { text-align: right; font-variant-numeric: tabular-nums; }
 `;
 
@@ -48,5 +51,5 @@ export function buildPdfHtml({ title, details, table }: PdfContent): string {
   return `<!doctype html><html lang="${i18n.language}"><head><meta charset="utf-8">
 <style>${STYLES}</style></head><body>
 <header><h1>${escapeHtml(title)}</h1><b>Navo</b></header>
-<table>${detailRows.join("")}</table>${table ? renderTable(table) : ""}</body></html>`;
+<table class="details">${detailRows.join("")}</table>${table ? renderTable(table) : ""}</body></html>`;
 }
