@@ -31,6 +31,7 @@ export function TransactionScreen({ isReceipt }: TransactionScreenProps): ReactE
   const hero = (
     <Hero>
       {!isReceipt && <TitleBar title={t("payment.steps.details")} />}
+      {isReceipt && !query.data && <TitleBar isRoot title={t("payment.steps.receipt")} />}
       {query.data && <ResultSummary transaction={query.data} />}
     </Hero>
   );

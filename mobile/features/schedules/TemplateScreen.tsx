@@ -14,6 +14,7 @@ import {
 import type { ProviderField, TemplateRequest } from "@/api/generated/endpoints.schemas";
 import { Button } from "@/components/Button";
 import { ConfirmSheet } from "@/components/ConfirmSheet";
+import { ConnectionBanner } from "@/components/ConnectionBanner";
 import { FormField } from "@/components/FormField";
 import { Header } from "@/components/Header";
 import { ErrorNotice } from "@/components/Notice";
@@ -153,6 +154,7 @@ export function TemplateScreen(): ReactElement {
   };
   return (
     <ScrollScreen header={<Header title={t("schedules.templates.formTitle")} />}>
+      <ConnectionBanner />
       <QueryView query={useTemplateDraft()}>
         {({ draft }) => {
           if (!draft) return <NoTemplates />;
