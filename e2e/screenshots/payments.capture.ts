@@ -10,6 +10,7 @@ import {
   test,
 } from "../support/app";
 import { captureScreen, captureWithText } from "../support/capture";
+import { payElectricity } from "../support/history";
 import { sendJson, setGatewayFault } from "../support/simulator";
 import { API_URL, SIMULATOR_URL } from "../support/stack";
 
@@ -88,4 +89,11 @@ test("balances", async ({ page }) => {
   await captureScreen(page, "home");
   await getButton(page, "Top up").click();
   await captureScreen(page, "top-up");
+});
+
+test("repeated payment", async ({ page }) => {
+  await payElectricity(page);
+  await getButton(page, "Repeat").click();
+  await getButton(page, "Confirm").click();
+  await captureWithText(page, "You already sent this amount", "confirmation-duplicate");
 });

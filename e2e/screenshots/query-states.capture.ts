@@ -1,7 +1,7 @@
 /** The loading, error and offline state of every screen that loads data. */
 import type { Locator, Page, Route } from "@playwright/test";
 
-import { expect, getButton, test } from "../support/app";
+import { expect, getButton, getField, openTab, test } from "../support/app";
 import { fetchQrSample } from "../support/camera";
 import { captureScreen } from "../support/capture";
 import { DEMO_MSISDN, signInAgain } from "../support/sampleAccounts";
@@ -13,16 +13,31 @@ interface DataScreen {
   href: string;
   /** Matches the paths of the requests that the screen waits for. */
   apiPath: RegExp;
+  /** Reaches a part of the screen that has no address. */
+  reveal?: (page: Page) => Promise<void>;
 }
 
 const SCREENS: DataScreen[] = [
   { name: "home", href: "/", apiPath: /^\/home/ },
   { name: "wallet", href: "/wallet", apiPath: /^\/(home|cards|templates)/ },
   { name: "history", href: "/history", apiPath: /^\/history/ },
+  {
+    name: "history-search",
+    href: "/history-search",
+    apiPath: /^\/history/,
+    reveal: (page) => getField(page, "Name, account number or amount").fill("water"),
+  },
+  { name: "receipt", href: "/receipt/[transaction]", apiPath: /^\/payments/ },
   { name: "recents", href: "/calls?section=recents", apiPath: /^\/calls/ },
   { name: "call-settings", href: "/calls/settings", apiPath: /^\/contacts/ },
   { name: "cards", href: "/cards", apiPath: /^\/cards/ },
   { name: "cashback", href: "/cashback", apiPath: /^\/history/ },
+  {
+    name: "cashback-rates",
+    href: "/cashback",
+    apiPath: /^\/providers/,
+    reveal: (page) => openTab(page, "Rates"),
+  },
   { name: "close-account", href: "/close-account", apiPath: /^\/account/ },
   { name: "devices", href: "/devices", apiPath: /^\/devices/ },
   { name: "fines", href: "/fines/1234AB01", apiPath: /^\/fines/ },
@@ -34,14 +49,22 @@ const SCREENS: DataScreen[] = [
   { name: "pin", href: "/pin", apiPath: /^\/pin/ },
   { name: "pin-reset", href: "/pin-reset", apiPath: /^\/pin/ },
   { name: "points", href: "/points", apiPath: /^\/rewards/ },
+  {
+    name: "points-history",
+    href: "/points",
+    apiPath: /\/points\/entries/,
+    reveal: (page) => openTab(page, "History"),
+  },
   { name: "profile", href: "/profile", apiPath: /^\/profile/ },
   { name: "provider-form", href: "/providers/electricity", apiPath: /^\/providers/ },
   { name: "providers", href: "/providers", apiPath: /^\/providers/ },
   { name: "qr-payment", href: "/qr/pay?code=[qrCode]", apiPath: /^\/merchants/ },
   { name: "schedule", href: "/schedules/[schedule]", apiPath: /\/runs$/ },
   { name: "schedule-choice", href: "/schedules/new", apiPath: /^\/templates/ },
+  { name: "schedule-edit", href: "/schedules/[schedule]/edit", apiPath: /^\/schedules$/ },
   { name: "schedules", href: "/schedules", apiPath: /^\/(schedules|auto-top-ups)/ },
   { name: "support", href: "/chat", apiPath: /^\/home/ },
+  { name: "template-form", href: "/templates/edit?templateId=[template]", apiPath: /^\/templates/ },
   { name: "templates", href: "/templates", apiPath: /^\/templates/ },
   { name: "transaction", href: "/transactions/[transaction]", apiPath: /^\/payments/ },
   { name: "usage", href: "/usage", apiPath: /^\/usage/ },
@@ -64,8 +87,12 @@ const SCREENS_TIMEOUT_MS = 900_000;
 
 let parameters: Record<string, string>;
 
-async function openWithoutCache(page: Page, href: string): Promise<void> {
+async function openWithoutCache(
+  page: Page,
+  { href, reveal }: Pick<DataScreen, "href" | "reveal">,
+): Promise<void> {
   await page.goto(href.replace(/\[(\w+)\]/, (_, name: string) => String(parameters[name])));
+  await reveal?.(page);
 }
 
 async function routeRequests(
@@ -89,7 +116,12 @@ test.beforeEach(async ({ page }) => {
   const history = await (await page.request.get(`${API_URL}/history`, { headers })).json();
   const [schedule] = await (await page.request.get(`${API_URL}/schedules`, { headers })).json();
   const qrCode = encodeURIComponent((await fetchQrSample("static")).payload);
-  parameters = { transaction: history.items[0].id, schedule: schedule.id, qrCode };
+  parameters = {
+    transaction: history.items[0].id,
+    schedule: schedule.id,
+    template: schedule.templateId,
+    qrCode,
+  };
   await page.addInitScript(() => {
     for (const key of Object.keys(localStorage)) {
       if (key.startsWith("navo:queries:")) localStorage.removeItem(key);
@@ -104,26 +136,26 @@ test("loading", async ({ page }) => {
   await page.addInitScript(() => {
     Object.defineProperty(XMLHttpRequest.prototype, "timeout", { set: () => undefined });
   });
-  for (const { name, href, apiPath } of SCREENS) {
+  for (const { name, apiPath, ...screen } of SCREENS) {
     await routeRequests(page, apiPath, () => undefined);
-    await openWithoutCache(page, href);
+    await openWithoutCache(page, screen);
     await expect.soft(getLoadingIndicators(page).first(), name).toBeVisible();
     await captureScreen(page, `${name}-loading`);
   }
 });
 
 test("error", async ({ page }) => {
-  for (const { name, href, apiPath } of SCREENS) {
+  for (const { name, apiPath, ...screen } of SCREENS) {
     await routeRequests(page, apiPath, (route) => route.fulfill(SERVER_ERROR));
-    await openWithoutCache(page, href);
+    await openWithoutCache(page, screen);
     await expect.soft(getButton(page, "Retry").first(), name).toBeVisible();
     await captureScreen(page, `${name}-error`);
   }
 });
 
 test("offline", async ({ page, context }) => {
-  for (const { name, href } of [...SCREENS, ...FORMS]) {
-    await openWithoutCache(page, href);
+  for (const { name, ...screen } of [...SCREENS, ...FORMS]) {
+    await openWithoutCache(page, screen);
     await expect(page.getByRole("button").first()).toBeVisible();
     await expect(getLoadingIndicators(page)).toHaveCount(0);
     await context.setOffline(true);
