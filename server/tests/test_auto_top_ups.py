@@ -1,4 +1,5 @@
 from datetime import timedelta
+from decimal import Decimal
 
 import pytest
 
@@ -50,6 +51,17 @@ def test_short_funds_notify_once_a_day(app, clock, user):
     check_balance(clock, user, 0, hours=1)
 
     assert len(list_notification_bodies(app, "auto_top_up_failed")) == 1
+
+
+def test_notification_names_the_daily_limit(app, clock, funded_user, monkeypatch, settings):
+    monkeypatch.setattr(settings, "daily_outgoing_limit", Decimal(10))
+    save_auto_top_up(funded_user)
+
+    check_balance(clock, funded_user, 0)
+
+    assert list_notification_bodies(app, "auto_top_up_failed") == [
+        "Automatic top-up failed: it is over your daily limit."
+    ]
 
 
 def test_unlinked_line_is_not_found(user, other_user):

@@ -122,7 +122,7 @@ def test_hang_up_logs_duration_for_both(clock, active_call, caller, callee, user
 
     assert wait_for_end_reason(caller, active_call) == "completed"
     assert (list_directions(user), list_directions(other_user)) == (["out"], ["in"])
-    assert 20 <= list_logs(user)[0]["durationSeconds"] < 25
+    assert 20 <= list_logs(user)[0]["durationSec"] < 25
 
 
 def test_declined_call_is_not_missed(caller, callee, other_user):

@@ -52,10 +52,10 @@ def test_limit_starts_again_on_the_next_day(clock, funded_user):
     assert submit_payment(funded_user, "30").json["status"] == "success"
 
 
-def test_schedule_treats_the_limit_as_short_funds(clock, funded_user):
+def test_schedule_over_the_limit_names_that_cause(clock, funded_user):
     create_schedule(funded_user, amount="40")
 
     run_scheduler(clock, day_offset=2)
 
-    assert get_schedule(funded_user)["problem"] == "short_funds"
+    assert get_schedule(funded_user)["problem"] == "daily_limit"
     assert get_wallet_balance(funded_user) == "100.00"

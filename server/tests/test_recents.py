@@ -42,14 +42,14 @@ def test_repeated_upload_logs_call_once(user):
     user.post("/calls/cellular", body)
     user.post("/calls/cellular", body)
 
-    assert [log["durationSeconds"] for log in list_logs(user, "cellular")] == [None]
+    assert [log["durationSec"] for log in list_logs(user, "cellular")] == [None]
 
 
 def test_duration_goes_to_last_call_dialed_before_record(user):
     user.post("/calls/cellular", {"calls": [build_dialed_call(620), build_dialed_call(650)]})
     set_usage_records(user.msisdn, [build_record("out", 95, 600), build_record("out", 7, 9000)])
 
-    assert [log["durationSeconds"] for log in list_logs(user, "cellular")] == [95, None]
+    assert [log["durationSec"] for log in list_logs(user, "cellular")] == [95, None]
 
 
 def test_incoming_records_are_imported_once(user):

@@ -16,7 +16,7 @@ class CallLogSchema(ApiSchema):
     type = fields.Enum(CallType, by_value=fields.String, required=True)
     direction = fields.Enum(CallDirection, by_value=fields.String, required=True)
     started_at = fields.DateTime(attribute="created_at", required=True)
-    duration_seconds = fields.Integer(required=True, allow_none=True)
+    duration_seconds = fields.Integer(required=True, allow_none=True, data_key="durationSec")
 
 
 class CallLogQuerySchema(PageQuerySchema):

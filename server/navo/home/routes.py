@@ -16,7 +16,7 @@ def get_home(msisdn: str | None = None) -> JsonObject:
     state = load_line_state(summary.line)
     return {
         "line": state,
-        "packages": state.subscriber.packages,
+        "packages": state.packages,
         "wallet": summary.wallet,
         "points": {
             "balance": summary.points_balance,

@@ -12,6 +12,7 @@ class TariffFeeSchema(ApiSchema):
 
 class PackageSchema(ApiSchema):
     id = fields.String(required=True)
+    msisdn = fields.String(required=True)
     type = fields.String(required=True, validate=validate.OneOf(["data", "voice", "sms"]))
     total = fields.Integer(required=True, allow_none=True)
     remaining = fields.Integer(required=True, allow_none=True)
@@ -39,9 +40,7 @@ class PackageListSchema(ApiSchema):
     """Dumps a LineState."""
 
     msisdn = fields.String(required=True, attribute="line.msisdn")
-    items = fields.List(
-        fields.Nested(PackageSchema), required=True, attribute="subscriber.packages"
-    )
+    items = fields.List(fields.Nested(PackageSchema), required=True, attribute="packages")
     updated_at = fields.DateTime(required=True, attribute="line.snapshot_at")
     is_stale = fields.Boolean(required=True)
 

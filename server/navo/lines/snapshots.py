@@ -22,6 +22,10 @@ class LineState:
     subscriber: Subscriber
     is_stale: bool = False
 
+    @property
+    def packages(self) -> list[JsonObject]:
+        return [dict(package, msisdn=self.line.msisdn) for package in self.subscriber.packages]
+
 
 def build_snapshot_values(subscriber: Subscriber) -> JsonObject:
     now = get_current_time()

@@ -10,7 +10,6 @@ from sqlalchemy import bindparam, func, select
 from navo.database import db
 from navo.errors import ApiError
 from navo.ledger.models import Wallet
-from navo.ledger.service import InsufficientFundsError
 from navo.lines.models import Line
 from navo.market import TIME_ZONE, get_operator_date
 from navo.money import ZERO, format_money
@@ -29,16 +28,14 @@ SUM_OUTGOING = select(func.coalesce(func.sum(Transaction.amount + Transaction.fe
 )
 
 
-class DailyLimitError(InsufficientFundsError):
-    """A subclass, so that schedules and automatic top-ups treat it as short funds."""
-
+class DailyLimitError(ApiError):
     def __init__(self, remaining_amount: Decimal) -> None:
         message = gettext(
             "This is over your daily limit. You can send %(amount)s more today.",
             amount=format_money(remaining_amount),
         )
         details = {"remainingAmount": f"{remaining_amount:.2f}"}
-        ApiError.__init__(self, 422, "daily_limit_exceeded", message, details)
+        super().__init__(422, "daily_limit_exceeded", message, details)
 
 
 def sum_outgoing_today(account_id: uuid.UUID) -> Decimal:

@@ -25,6 +25,8 @@ class EmailField(TextField):
 
 
 class ProfileSchema(ApiSchema):
+    id = fields.UUID(required=True)
+    created_at = fields.DateTime(required=True)
     name = fields.String(required=True, allow_none=True)
     email = fields.String(required=True, allow_none=True)
     language = fields.String(required=True)
@@ -45,6 +47,7 @@ class EmailConfirmationSchema(EmailAddressSchema):
 
 class DeviceSchema(ApiSchema):
     id = fields.UUID(required=True)
+    account_id = fields.UUID(required=True)
     name = fields.String(required=True)
     platform = fields.String(required=True)
     last_seen = fields.DateTime(required=True)

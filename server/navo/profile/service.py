@@ -18,6 +18,7 @@ class SignedInDevice:
     """One per session: a client that repeats another's installation id still gets its own row."""
 
     id: uuid.UUID
+    account_id: uuid.UUID
     name: str
     platform: str
     last_seen: datetime
@@ -36,7 +37,14 @@ def update_profile(account: Account, name: str | None, language: str | None) -> 
 def list_devices(current_session: Session) -> list[SignedInDevice]:
     is_current = Session.id == current_session.id
     rows = db.session.execute(
-        select(Session.id, Device.name, Device.platform, Device.last_seen, is_current)
+        select(
+            Session.id,
+            Session.account_id,
+            Device.name,
+            Device.platform,
+            Device.last_seen,
+            is_current,
+        )
         .join(Session.device)
         .where(Session.account_id == current_session.account_id)
         .where(Session.expires_at > get_current_time())

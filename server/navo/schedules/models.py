@@ -33,6 +33,7 @@ class RunProblem(enum.StrEnum):
     NOTHING_DUE = "nothing_due"
     ABOVE_MAXIMUM = "above_maximum"
     SHORT_FUNDS = "short_funds"
+    DAILY_LIMIT = "daily_limit"
     DECLINED = "declined"
 
 

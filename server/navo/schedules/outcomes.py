@@ -102,18 +102,31 @@ def record_bill_above_maximum(schedule: Schedule, quote: Quote) -> None:
 
 def record_short_funds(schedule: Schedule) -> None:
     record_run(schedule, RunProblem.SHORT_FUNDS)
+    retry_once(
+        schedule,
+        lambda: gettext("Not enough money in the wallet. We'll try once more in 24 hours."),
+        lambda: gettext("Recurring payment failed: not enough money in the wallet."),
+    )
+
+
+def record_daily_limit(schedule: Schedule) -> None:
+    record_run(schedule, RunProblem.DAILY_LIMIT)
+    retry_once(
+        schedule,
+        lambda: gettext("This is over your daily limit. We'll try once more in 24 hours."),
+        lambda: gettext("Recurring payment failed: it is over your daily limit."),
+    )
+
+
+def retry_once(
+    schedule: Schedule, render_retry_body: Callable[[], str], render_failure_body: Callable[[], str]
+) -> None:
     if schedule.first_shortfall_on:
-        fail_schedule(
-            schedule, lambda: gettext("Recurring payment failed: not enough money in the wallet.")
-        )
+        fail_schedule(schedule, render_failure_body)
         return
     schedule.first_shortfall_on = get_operator_date()
     schedule.due_at = get_current_time() + SHORT_FUNDS_RETRY_DELAY
-    notify_user(
-        schedule,
-        "schedule_retry",
-        lambda: gettext("Not enough money in the wallet. We'll try once more in 24 hours."),
-    )
+    notify_user(schedule, "schedule_retry", render_retry_body)
 
 
 def record_decline(schedule: Schedule, transaction: Transaction | None = None) -> None:

@@ -19,6 +19,7 @@ from navo.gateways.client import GatewayError
 from navo.ledger.service import InsufficientFundsError
 from navo.lines.models import Line
 from navo.market import get_current_time, get_operator_date
+from navo.payments.limits import DailyLimitError
 from navo.payments.models import Quote, Transaction, TransactionStatus
 from navo.payments.quotes import IS_LIVE
 from navo.payments.steps import run_steps
@@ -189,6 +190,9 @@ def start_run_transaction(schedule: Schedule, quote: Quote) -> Transaction | Non
             transaction = start_transaction(quote, idempotency_key=str(quote.id))
     except InsufficientFundsError:
         outcomes.record_short_funds(schedule)
+        return None
+    except DailyLimitError:
+        outcomes.record_daily_limit(schedule)
         return None
     transaction.template_id = schedule.template_id
     outcomes.record_run(schedule, None, transaction)

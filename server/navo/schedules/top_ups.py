@@ -1,7 +1,7 @@
 """Automatic top-ups of a line whose balance falls below a threshold."""
 
 import uuid
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 from datetime import timedelta
 from decimal import Decimal
 
@@ -18,6 +18,7 @@ from navo.market import get_current_time, get_operator_date
 from navo.msisdn import format_msisdn
 from navo.notifications.service import add_notification
 from navo.payments.contracts import QuoteRequest
+from navo.payments.limits import DailyLimitError
 from navo.payments.models import Quote
 from navo.payments.quotes import create_quote
 from navo.payments.steps import run_steps
@@ -90,14 +91,24 @@ def pay_top_up(line: Line, quote: Quote) -> None:
         with db.session.begin_nested():
             transaction = start_transaction(quote, idempotency_key=str(quote.id))
     except InsufficientFundsError:
-        add_notification(
-            line.account_id,
-            "auto_top_up_failed",
-            render_title=lambda: line.label or format_msisdn(line.msisdn),
-            render_body=lambda: gettext("Automatic top-up failed: not enough money in the wallet."),
-            route="/schedules",
+        report_failure(
+            line, lambda: gettext("Automatic top-up failed: not enough money in the wallet.")
         )
+    except DailyLimitError:
+        report_failure(
+            line, lambda: gettext("Automatic top-up failed: it is over your daily limit.")
+        )
+    else:
         db.session.commit()
-        return
+        run_steps(transaction, should_notify=True)
+
+
+def report_failure(line: Line, render_body: Callable[[], str]) -> None:
+    add_notification(
+        line.account_id,
+        "auto_top_up_failed",
+        render_title=lambda: line.label or format_msisdn(line.msisdn),
+        render_body=render_body,
+        route="/schedules",
+    )
     db.session.commit()
-    run_steps(transaction, should_notify=True)

@@ -25,7 +25,7 @@ def get_restriction() -> JsonObject:
         "restricted_until": get_restriction_end(session),
         "has_pin": has_pin(session.account_id),
         "msisdn": state.line.msisdn,
-        "packages": state.subscriber.packages,
+        "packages": state.packages,
     }
 
 

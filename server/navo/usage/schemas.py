@@ -19,6 +19,7 @@ class UsageQuerySchema(ApiSchema):
 
 class UsageRecordSchema(ApiSchema):
     id = fields.String(required=True)
+    msisdn = fields.String(required=True)
     at = fields.DateTime(required=True)
     type = fields.String(required=True, validate=validate.OneOf(["call", "sms", "data"]))
     direction = fields.String(required=True, validate=validate.OneOf(["in", "out"]))
@@ -39,7 +40,7 @@ class UsageSchema(ApiSchema):
     start = fields.DateTime(required=True, data_key="from")
     end = fields.DateTime(required=True, data_key="to")
     totals = fields.Nested(UsageTotalsSchema, required=True)
-    items = fields.List(fields.Nested(UsageRecordSchema), required=True, attribute="records")
+    items = fields.List(fields.Nested(UsageRecordSchema), required=True)
 
 
 class PackageForecastSchema(ApiSchema):

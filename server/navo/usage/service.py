@@ -6,7 +6,7 @@ from decimal import Decimal
 
 from flask_babel import gettext
 
-from navo.database import release_connection
+from navo.database import JsonObject, release_connection
 from navo.errors import ApiError
 from navo.gateways import billing
 from navo.gateways.client import GatewayRefusedError
@@ -34,6 +34,10 @@ class Usage:
     start: datetime
     end: datetime
     records: list[billing.UsageRecord]
+
+    @property
+    def items(self) -> list[JsonObject]:
+        return [dict(record, msisdn=self.msisdn) for record in self.records]
 
     @property
     def totals(self) -> UsageTotals:
