@@ -52,6 +52,8 @@ function serializeCache(client: PersistedClient): string {
 }
 
 export async function openQueryCache(accountId: string): Promise<void> {
+  // A recreated Android activity restores the session again in the same JavaScript runtime.
+  await stopPersistence?.();
   let isOpen = true;
   const persister = createAsyncStoragePersister({
     key: `navo:queries:${accountId}`,

@@ -9,7 +9,7 @@ import type { Transaction } from "@/api/generated/endpoints.schemas";
 import { CURSOR_PAGINATION_OPTIONS } from "@/api/pagination";
 import { AmountColumn } from "@/components/AmountColumn";
 import { CategoryTile } from "@/components/CategoryTile";
-import { CachedDataNotice } from "@/components/ConnectionBanner";
+import { CachedDataNotice, ConnectionBanner } from "@/components/ConnectionBanner";
 import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/ListRow";
 import { PagedList } from "@/components/PagedList";
@@ -66,7 +66,12 @@ export function CashbackHistory({ onShowRates }: { onShowRates: () => void }): R
       query={history}
       getGroupTitle={formatCreationDay}
       renderItem={(transaction) => <CashbackRow transaction={transaction} />}
-      header={<CachedDataNotice query={history} />}
+      header={
+        <>
+          <ConnectionBanner />
+          <CachedDataNotice query={history} />
+        </>
+      }
       empty={
         <StateView
           icon={BadgePercent}

@@ -16,6 +16,7 @@ import { Text } from "@/components/Text";
 import { describeSource } from "@/features/payment/descriptions";
 import { abandonSubmissions, submitQuote } from "@/features/payment/submissions";
 import { hasQuoteExpired } from "@/features/payment/useQuote";
+import { useIsOnline } from "@/hooks/useIsOnline";
 import { formatMoney, formatNumber } from "@/utils/amounts";
 import { playErrorHaptic, playTapHaptic } from "@/utils/haptics";
 
@@ -45,6 +46,7 @@ interface FineConfirmationSheetProps extends SheetControls {
 export function FineConfirmationSheet(props: FineConfirmationSheetProps): ReactElement {
   const { isOpen, onClose, quotes, onPaid } = props;
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const payment = useMutation({
     mutationFn: payFines,
     onMutate: playTapHaptic,
@@ -100,6 +102,7 @@ export function FineConfirmationSheet(props: FineConfirmationSheetProps): ReactE
             label={
               payment.isError ? t("common.retry") : t("payment.pay", { amount: formatMoney(total) })
             }
+            isDisabled={!isOnline && !payment.isError}
             isLoading={payment.isPending || quotes.isLoading}
             onPress={submitFines}
           />

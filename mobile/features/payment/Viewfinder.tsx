@@ -102,6 +102,8 @@ const styles = StyleSheet.create({
     inset: -MASK_WIDTH,
     borderWidth: MASK_WIDTH,
     borderRadius: MASK_WIDTH + FRAME_RADIUS,
+    // Without it iOS draws the border into a bitmap of about 150 MB.
+    overflow: "hidden",
     pointerEvents: "none",
   },
   corner: {

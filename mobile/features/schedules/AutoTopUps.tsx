@@ -15,6 +15,7 @@ import { refreshAccountData } from "@/api/queryClient";
 import { Avatar } from "@/components/Avatar";
 import { Button } from "@/components/Button";
 import { ListCard } from "@/components/Card";
+import { ConnectionBanner } from "@/components/ConnectionBanner";
 import { ListRow } from "@/components/ListRow";
 import { ErrorNotice } from "@/components/Notice";
 import { SectionHeader } from "@/components/SectionHeader";
@@ -22,6 +23,7 @@ import { Sheet } from "@/components/Sheet";
 import { ListSkeleton } from "@/components/Skeleton";
 import { Text } from "@/components/Text";
 import { getLineName } from "@/features/lines/lineNames";
+import { useIsOnline } from "@/hooks/useIsOnline";
 import { useSheet } from "@/hooks/useSheet";
 import { formatAmountInput, formatMoney, formatNumber } from "@/utils/amounts";
 import { amountSchema } from "@/utils/formSchemas";
@@ -42,6 +44,7 @@ function AutoTopUpForm({
   onDone,
 }: AutoTopUpProps & { onDone: () => void }): ReactElement {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const { msisdn } = line;
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
@@ -59,12 +62,19 @@ function AutoTopUpForm({
       <Text color="muted">{`${formatMsisdn(msisdn)}. ${t("schedules.topUps.note")}`}</Text>
       <MoneyField control={control} name="threshold" label={t("schedules.topUps.threshold")} />
       <MoneyField control={control} name="amount" label={t("schedules.topUps.amount")} />
+      <ConnectionBanner />
       <ErrorNotice error={saving.error ?? deletion.error} />
-      <Button label={t("common.save")} isLoading={saving.isPending} onPress={() => void submit()} />
+      <Button
+        label={t("common.save")}
+        isDisabled={!isOnline}
+        isLoading={saving.isPending}
+        onPress={() => void submit()}
+      />
       {topUp && (
         <Button
           variant="danger"
           label={t("schedules.topUps.turnOff")}
+          isDisabled={!isOnline}
           isLoading={deletion.isPending}
           onPress={() => deletion.mutate({ msisdn })}
         />

@@ -14,6 +14,8 @@ import { goBack } from "@/utils/navigation";
 import { findMsisdn } from "./recipientInput";
 
 const FRAME_INTERVAL_MS = 400;
+// The default is the sensor's full size, and every frame is decoded into a bitmap.
+const FRAME_SIZE = "1920x1080";
 // A single capture can fail while the camera focuses or the app is in the background.
 const MAX_FAILURE_COUNT = 5;
 
@@ -66,7 +68,7 @@ function NumberScanner(): ReactElement {
       hint={t("scanner.hint")}
       shape="wide"
       cameraRef={cameraRef}
-      cameraProps={{ onCameraReady: () => setIsCameraReady(true) }}
+      cameraProps={{ pictureSize: FRAME_SIZE, onCameraReady: () => setIsCameraReady(true) }}
       hasError={failureCount >= MAX_FAILURE_COUNT}
       action={
         <ActionTile tone="header" icon={Keyboard} label={t("scanner.type")} onPress={goBack} />
