@@ -98,7 +98,7 @@ export const CallLogDirection = {
   missed: 'missed',
 } as const;
 
-export type CallLogDurationSeconds = number | null;
+export type CallLogDurationSec = number | null;
 
 export interface CallLog {
   id: string;
@@ -106,7 +106,7 @@ export interface CallLog {
   type: CallLogType;
   direction: CallLogDirection;
   startedAt: string;
-  durationSeconds: CallLogDurationSeconds;
+  durationSec: CallLogDurationSec;
 }
 
 export type CallLogPageNextCursor = string | null;
@@ -536,6 +536,7 @@ export type PackageRemaining = number | null;
 
 export interface Package {
   id: string;
+  msisdn: string;
   type: PackageType;
   total: PackageTotal;
   remaining: PackageRemaining;
@@ -614,6 +615,7 @@ export const ScheduleProblem = {
   nothing_due: 'nothing_due',
   above_maximum: 'above_maximum',
   short_funds: 'short_funds',
+  daily_limit: 'daily_limit',
   declined: 'declined',
 } as const;
 
@@ -1122,6 +1124,8 @@ export type ProfileName = string | null;
 export type ProfileEmail = string | null;
 
 export interface Profile {
+  id: string;
+  createdAt: string;
   name: ProfileName;
   email: ProfileEmail;
   language: string;
@@ -1166,6 +1170,7 @@ export interface EmailConfirmation {
 
 export interface Device {
   id: string;
+  accountId: string;
   name: string;
   platform: string;
   lastSeen: string;
@@ -1300,6 +1305,7 @@ export const ScheduleRunProblem = {
   nothing_due: 'nothing_due',
   above_maximum: 'above_maximum',
   short_funds: 'short_funds',
+  daily_limit: 'daily_limit',
   declined: 'declined',
 } as const;
 
@@ -1431,6 +1437,7 @@ export const UsageRecordDirection = {
 
 export interface UsageRecord {
   id: string;
+  msisdn: string;
   at: string;
   type: UsageRecordType;
   direction: UsageRecordDirection;

@@ -33,7 +33,7 @@ export function RecentRow({ group, name, onCall, onOpenDetails }: RecentRowProps
   const subtitle = [
     formatTime(group.startedAt),
     t(`calls.types.${group.type}`),
-    group.durationSeconds && t("calls.duration", { time: formatDuration(group.durationSeconds) }),
+    group.durationSec && t("calls.duration", { time: formatDuration(group.durationSec) }),
   ]
     .filter(Boolean)
     .join(" · ");

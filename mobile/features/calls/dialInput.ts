@@ -1,10 +1,10 @@
 /** The keys typed on the keypad: their display, and the contacts that they match. */
+import { NATIONAL_DIGIT_COUNT } from "@/constants/market";
 import type { Contact } from "@/features/contacts/contacts";
 import { formatNumber, isMsisdn, normalizeNumber } from "@/features/contacts/numbers";
 import { formatPhoneInput } from "@/utils/phoneNumbers";
 
 export const MAX_KEY_COUNT = 32;
-const NATIONAL_DIGIT_COUNT = 9;
 const MAX_SHORT_CODE_LENGTH = 4;
 const MAX_MATCH_COUNT = 20;
 

@@ -17,7 +17,7 @@ const MISSED_CALL: CallLog = {
   type: "internet",
   direction: "missed",
   startedAt: "2027-01-10T09:00:00Z",
-  durationSeconds: 0,
+  durationSec: 0,
 };
 
 let startedCallId: string;

@@ -20,8 +20,10 @@ export function ScheduleProblem({ schedule }: { schedule: Schedule }): ReactElem
   const { status, problem } = schedule;
   const date = formatShortDate(schedule.firstShortfallOn ?? schedule.nextRun);
   if (!problem || status === "paused") return null;
-  if (status === "active")
-    return <Notice tone="amber" message={t("schedules.retryPending", { date })} />;
+  if (status === "active") {
+    const key = problem === "daily_limit" ? "limitRetryPending" : "retryPending";
+    return <Notice tone="amber" message={t(`schedules.${key}`, { date })} />;
+  }
   return (
     <>
       <Notice

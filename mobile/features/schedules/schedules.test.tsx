@@ -44,6 +44,15 @@ it("acceptance 12, failed schedule: its push opens the schedule as failed", asyn
   ).toBeOnTheScreen();
 });
 
+it("names the daily limit when it delayed a run", async () => {
+  const schedule = createSchedule({ problem: "daily_limit", firstShortfallOn: "2027-01-08" });
+  fakeServer.respond("GET /schedules", [schedule]);
+
+  await renderApp("/schedules/schedule-1");
+
+  expect(await screen.findByText(/^This was over your daily limit on 8 Jan/)).toBeOnTheScreen();
+});
+
 it("pays a failed run through the payment flow", async () => {
   fakeServer.respond("GET /schedules", [FAILED_SCHEDULE]);
   fakeServer.respond("POST /schedules/schedule-1/quotes", createQuote());

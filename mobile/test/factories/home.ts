@@ -7,10 +7,11 @@ export function createHome({
   ...overrides
 }: Partial<Home> & { balance?: string } = {}): Home {
   const { accountId } = TOKENS;
+  const msisdn = MSISDN;
   const expiresAt = "2027-01-28T18:59:00Z";
   return {
     line: {
-      msisdn: MSISDN,
+      msisdn,
       accountId,
       label: null,
       isPrimary: true,
@@ -21,8 +22,8 @@ export function createHome({
       isStale: false,
     },
     packages: [
-      { id: "data", type: "data", unit: "MB", total: 20480, remaining: 12480, expiresAt },
-      { id: "voice", type: "voice", unit: "min", total: 500, remaining: 412, expiresAt },
+      { msisdn, id: "data", type: "data", unit: "MB", total: 20480, remaining: 12480, expiresAt },
+      { msisdn, id: "voice", type: "voice", unit: "min", total: 500, remaining: 412, expiresAt },
     ],
     wallet: { id: accountId, accountId, balance, cashbackBalance: "18.75", currency: "TJS" },
     points: { balance: 2340, earnedThisMonth: 180 },
