@@ -11,7 +11,7 @@ import { RADII } from "@/constants/theme";
 import { useEnvironment } from "@/context/environment";
 import { useColors } from "@/hooks/useColors";
 
-import { PhotoViewer } from "./PhotoViewer";
+import { openPhoto } from "./openPhoto";
 
 const WIDTH = 220;
 const MIN_HEIGHT = 110;
@@ -27,7 +27,6 @@ export function ChatPhoto({ location, aspectRatio }: ChatPhotoProps): ReactEleme
   const { t } = useTranslation();
   const colors = useColors();
   const { settings, services } = useEnvironment();
-  const [isViewerOpen, setIsViewerOpen] = useState(false);
   const [status, setStatus] = useState<"firstAttempt" | "secondAttempt" | "failed">("firstAttempt");
   const isRemote = "path" in location;
   const uri = isRemote
@@ -65,17 +64,14 @@ export function ChatPhoto({ location, aspectRatio }: ChatPhotoProps): ReactEleme
     );
   }
   return (
-    <>
-      <Touchable label={t("chat.photo")} onPress={() => setIsViewerOpen(true)} style={frame}>
-        <Image
-          source={source}
-          accessibilityLabel={t("chat.photo")}
-          onError={handleError}
-          style={StyleSheet.absoluteFill}
-        />
-      </Touchable>
-      {isViewerOpen && <PhotoViewer source={source} onClose={() => setIsViewerOpen(false)} />}
-    </>
+    <Touchable label={t("chat.photo")} onPress={() => openPhoto(source)} style={frame}>
+      <Image
+        source={source}
+        accessibilityLabel={t("chat.photo")}
+        onError={handleError}
+        style={StyleSheet.absoluteFill}
+      />
+    </Touchable>
   );
 }
 

@@ -180,6 +180,17 @@ it("retries a photo whose upload failed", async () => {
   await waitFor(() => expect(chatServer.messages[0]?.imageUrl).toBe("/chat/photos/1"));
 });
 
+it("opens a photo on a screen of its own", async () => {
+  fakeServer.respond("POST /chat/upload", { url: "/chat/photos/1" });
+  await openChat();
+  await pressControl("Add a photo");
+  await pressControl("Choose from library");
+
+  await pressControl("Photo");
+
+  expect(await screen.findByRole("button", { name: "Close" })).toBeOnTheScreen();
+});
+
 it("explains a denied camera", async () => {
   const { photos } = await openChat();
   photos.pickPhoto.mockResolvedValue("denied");

@@ -4,7 +4,6 @@ import { getGetHomeQueryKey } from "@/api/generated/endpoints";
 import type { ChatMessage } from "@/api/generated/endpoints.schemas";
 import { queryClient } from "@/api/queryClient";
 import { useServices } from "@/context/environment";
-import { useSession } from "@/context/session";
 import { useIsSocketConnected } from "@/hooks/useIsSocketConnected";
 import { useSocketEvent } from "@/hooks/useSocketEvent";
 import { useStoredValue } from "@/hooks/useStoredValue";
@@ -24,12 +23,7 @@ export function ChatSync(): null {
     (message) => message.state === "queued",
   );
 
-  useEffect(() => {
-    void failInterruptedMessages();
-    return () => {
-      if (!useSession.getState().accountId) void photos.erasePhotos();
-    };
-  }, [photos]);
+  useEffect(() => void failInterruptedMessages(), []);
 
   useEffect(() => {
     if (isConnected && hasQueuedMessages) void flushOutbox(photos);

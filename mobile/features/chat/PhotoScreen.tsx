@@ -1,9 +1,10 @@
-import { Image, type ImageSource } from "expo-image";
+import { Image } from "expo-image";
+import { Redirect } from "expo-router";
 import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, StyleSheet, useWindowDimensions, View } from "react-native";
-import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, {
   clamp,
   useAnimatedStyle,
@@ -15,18 +16,18 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "@/components/IconButton";
 import { SCREEN_MARGIN } from "@/constants/theme";
 import { useColors } from "@/hooks/useColors";
+import { goBack } from "@/utils/navigation";
+
+import { useOpenedPhoto } from "./openPhoto";
 
 const MAX_SCALE = 5;
 const DOUBLE_TAP_SCALE = 2.5;
 
 /** A photo on the whole screen, with pinch, pan and double-tap zoom. */
-export function PhotoViewer({
-  source,
-  onClose,
-}: {
-  source: ImageSource;
-  onClose: () => void;
-}): ReactElement {
+export function PhotoScreen(): ReactElement {
+  const source = useOpenedPhoto((state) => state.source);
+  const { scrim } = useColors();
+  const { top } = useSafeAreaInsets();
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
   const scale = useSharedValue(1);
@@ -56,30 +57,23 @@ export function PhotoViewer({
     return { transform: [{ translateX: x }, { translateY: y }, { scale: scale.get() }] };
   });
 
+  if (!source) return <Redirect href="/chat" />;
   return (
-    <Modal
-      aria-label={t("chat.photo")}
-      animationType="fade"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-    >
-      <GestureHandlerRootView style={[styles.fill, { backgroundColor: useColors().scrim }]}>
-        <GestureDetector gesture={gesture}>
-          <Animated.View style={[styles.fill, zoomStyle]}>
-            <Image
-              source={source}
-              accessibilityLabel={t("chat.photo")}
-              contentFit="contain"
-              style={styles.fill}
-            />
-          </Animated.View>
-        </GestureDetector>
-        <View style={[styles.close, { top: useSafeAreaInsets().top + 8 }]}>
-          <IconButton icon={X} label={t("common.close")} onPress={onClose} />
-        </View>
-      </GestureHandlerRootView>
-    </Modal>
+    <View style={[styles.fill, { backgroundColor: scrim }]}>
+      <GestureDetector gesture={gesture}>
+        <Animated.View style={[styles.fill, zoomStyle]}>
+          <Image
+            source={source}
+            accessibilityLabel={t("chat.photo")}
+            contentFit="contain"
+            style={styles.fill}
+          />
+        </Animated.View>
+      </GestureDetector>
+      <View style={[styles.close, { top: top + 8 }]}>
+        <IconButton icon={X} label={t("common.close")} onPress={goBack} />
+      </View>
+    </View>
   );
 }
 

@@ -5,7 +5,7 @@ import { useStoredValue } from "@/hooks/useStoredValue";
 
 import { RestrictedScreen } from "./RestrictedScreen";
 
-const ALLOWED_ROUTE_NAMES = ["(tabs)", "calls", "chat"];
+const ALLOWED_ROUTE_NAMES = ["(tabs)", "calls", "chat", "photo"];
 
 interface GateProps {
   route: { name: string };

@@ -1,0 +1,1 @@
+export { ContactPickerScreen as default } from "@/features/contacts/ContactPickerScreen";
