@@ -4,6 +4,7 @@ import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persi
 import type { InfiniteData } from "@tanstack/react-query";
 import {
   type PersistedClient,
+  type Persister,
   persistQueryClientRestore,
   persistQueryClientSubscribe,
 } from "@tanstack/react-query-persist-client";
@@ -17,7 +18,7 @@ const MAX_PERSISTED_PAGES = 3;
 
 type PersistedQuery = PersistedClient["clientState"]["queries"][number];
 
-let stopPersistence: (() => Promise<void>) | undefined;
+let openCache: { persister: Persister; stopWriting: () => void } | undefined;
 
 function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
   return typeof data === "object" && data !== null && "pageParams" in data;
@@ -53,7 +54,7 @@ function serializeCache(client: PersistedClient): string {
 
 export async function openQueryCache(accountId: string): Promise<void> {
   // A recreated Android activity restores the session again in the same JavaScript runtime.
-  await stopPersistence?.();
+  openCache?.stopWriting();
   let isOpen = true;
   const persister = createAsyncStoragePersister({
     key: `navo:queries:${accountId}`,
@@ -77,15 +78,16 @@ export async function openQueryCache(accountId: string): Promise<void> {
       shouldDehydrateMutation: () => false,
     },
   });
-  stopPersistence = async () => {
+  function stopWriting(): void {
     isOpen = false;
     unsubscribe();
-    await persister.removeClient();
-  };
+  }
+  openCache = { persister, stopWriting };
 }
 
 export async function eraseQueryCache(): Promise<void> {
-  await stopPersistence?.();
-  stopPersistence = undefined;
+  openCache?.stopWriting();
+  await openCache?.persister.removeClient();
+  openCache = undefined;
   queryClient.clear();
 }

@@ -9,7 +9,7 @@ import { IsInSheetContext } from "./Sheet";
 import { Row } from "./Stack";
 import { Text } from "./Text";
 
-export const CODE_LENGTH = 6;
+const CODE_LENGTH = 6;
 
 interface CodeInputProps {
   label: string;

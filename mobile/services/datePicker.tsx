@@ -2,9 +2,8 @@ import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/d
 import type { ComponentType, ReactElement, ReactNode } from "react";
 import { Platform } from "react-native";
 
+import { OPERATOR_TIME_ZONE } from "@/constants/market";
 import { i18n } from "@/utils/i18n";
-
-const OPERATOR_TIME_ZONE = "Asia/Dushanbe";
 
 export interface DateTimeFieldProps {
   label: string;

@@ -19,3 +19,12 @@ it("shares the printed file under the document's name", async () => {
     expect.objectContaining({ mimeType: "application/pdf" }),
   );
 });
+
+it("erases the last shared file", async () => {
+  const file = new File(Paths.cache, "documents", "usage.pdf");
+  file.create({ intermediates: true });
+
+  deviceDocumentService.eraseDocuments();
+
+  expect(file.exists).toBe(false);
+});

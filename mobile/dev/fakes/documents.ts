@@ -2,6 +2,8 @@ import type { DocumentService } from "@/services/documents";
 
 /** Shows the document in a dialog that stands in for the system share sheet. */
 export const fakeDocumentService: DocumentService = {
+  // No file is written.
+  eraseDocuments() {},
   async sharePdf({ html, fileName }) {
     const dialog = document.createElement("dialog");
     dialog.setAttribute("aria-label", "Share sheet");

@@ -1,6 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useMutation } from "@tanstack/react-query";
-import * as Linking from "expo-linking";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
@@ -16,6 +15,7 @@ import { Column } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useEnvironment } from "@/context/environment";
 import { msisdnSchema } from "@/utils/formSchemas";
+import { openLink } from "@/utils/links";
 
 const formSchema = z.object({ msisdn: msisdnSchema });
 
@@ -35,7 +35,7 @@ export function SignInForm(): ReactElement {
       variant="small"
       weight="semibold"
       color="blue"
-      onPress={() => void Linking.openURL(settings.termsUrl)}
+      onPress={() => openLink(settings.termsUrl)}
     />
   );
 

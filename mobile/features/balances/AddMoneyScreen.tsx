@@ -1,15 +1,14 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useLocalSearchParams } from "expo-router";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod/v3";
 
 import { useListCards } from "@/api/generated/endpoints";
-import type { Source } from "@/api/generated/endpoints.schemas";
 import { AmountField } from "@/features/payment/AmountField";
 import { PaymentScreen } from "@/features/payment/PaymentScreen";
-import { SourceSelector } from "@/features/payment/SourceSelector";
+import { SourceSelector, useSource } from "@/features/payment/SourceSelector";
 import { useQuote } from "@/features/payment/useQuote";
 import { amountSchema } from "@/utils/formSchemas";
 
@@ -20,9 +19,9 @@ export function AddMoneyScreen(): ReactElement {
   const { t } = useTranslation();
   const { amount = "" } = useLocalSearchParams<{ amount?: string }>();
   const cardToken = useListCards().data?.find((card) => !card.isExpired)?.token;
-  const [chosenSource, setChosenSource] = useState<Source>();
-  const source: Source =
-    chosenSource ?? (cardToken ? { type: "card", cardToken } : { type: "phone_balance" });
+  const [source, setSource] = useSource(
+    cardToken ? { type: "card", cardToken } : { type: "phone_balance" },
+  );
   const { control } = useForm({
     mode: "onTouched",
     resolver: zodResolver(formSchema),
@@ -34,7 +33,7 @@ export function AddMoneyScreen(): ReactElement {
       <AmountField control={control} name="amount" quote={quote} />
       <SourceSelector
         source={source}
-        onChange={setChosenSource}
+        onChange={setSource}
         quote={quote}
         balanceType="phone_balance"
       />

@@ -26,13 +26,18 @@ import { type QuotedFine, sumQuotes, type useFineQuotes } from "./useFineQuotes"
 /** A refusal affects its own fine. An unknown outcome stops the run, which is safe to repeat. */
 async function payFines(items: QuotedFine[]): Promise<FineResult[]> {
   const results: FineResult[] = [];
-  for (const { fine, quote } of items) {
+  for (const [index, { fine, quote }] of items.entries()) {
     try {
       results.push({ fine, transaction: await submitQuote(quote) });
     } catch (error) {
       const apiError = convertToApiError(error);
       if (!apiError.isRefusal) throw apiError;
-      results.push({ fine, refusal: apiError.message });
+      const refusal = apiError.message;
+      // The user dismissed the PIN prompt, which each remaining fine would show again.
+      if (apiError.code === "pin_confirmation_required") {
+        return [...results, ...items.slice(index).map((item) => ({ fine: item.fine, refusal }))];
+      }
+      results.push({ fine, refusal });
     }
   }
   return results;

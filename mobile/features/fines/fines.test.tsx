@@ -3,7 +3,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { queryClient } from "@/api/queryClient";
 import { createHome, createQuote, createTransaction } from "@/test/factories";
 import { fakeServer, HttpError } from "@/test/fakeServer";
-import { pressControl, renderApp } from "@/test/renderApp";
+import { pressControl, renderApp, setNetworkConnected } from "@/test/renderApp";
 
 import { vehicleNumberSchema } from "./vehicleNumbers";
 
@@ -80,4 +80,27 @@ it("pays the next fine after a refusal", async () => {
 
   expect(await screen.findByRole("button", { name: /^Parking, Paid/ })).toBeOnTheScreen();
   expect(screen.getByText(/Already paid\./)).toBeOnTheScreen();
+});
+
+it("asks for the PIN once when its entry is cancelled", async () => {
+  fakeServer.refuse("POST /payments", 403, "pin_confirmation_required", "Enter your wallet PIN.");
+  await selectAllFines();
+  await pressControl("Confirm");
+  await pressControl(/^Pay 82\.00/);
+  await screen.findByLabelText("Enter your PIN");
+
+  await pressControl("Cancel");
+
+  expect(await screen.findAllByText(/Enter your wallet PIN\./)).toHaveLength(2);
+  expect(fakeServer.listRequests("POST /payments")).toHaveLength(1);
+});
+
+it("disables Pay when the connection is lost", async () => {
+  await selectAllFines();
+  await pressControl("Confirm");
+  await screen.findByRole("button", { name: /^Pay 82\.00/ });
+
+  setNetworkConnected(false);
+
+  expect(screen.getByRole("button", { name: /^Pay 82\.00/ })).toBeDisabled();
 });

@@ -1,8 +1,21 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { createHistoryPage, createHome, createTransaction, ELECTRICITY } from "@/test/factories";
+import {
+  createCard,
+  createHistoryPage,
+  createHome,
+  createTransaction,
+  ELECTRICITY,
+} from "@/test/factories";
 import { DROP_CONNECTION, fakeServer } from "@/test/fakeServer";
-import { fillField, pressControl, renderApp, setNetworkConnected } from "@/test/renderApp";
+import {
+  advanceTime,
+  enableTimeControl,
+  fillField,
+  pressControl,
+  renderApp,
+  setNetworkConnected,
+} from "@/test/renderApp";
 
 import { addMonths, getCurrentMonth } from "./months";
 
@@ -43,6 +56,37 @@ it("acceptance 6, repeat payment: Repeat opens the provider form prefilled", asy
 
   expect(await screen.findByLabelText("Account number")).toHaveDisplayValue("10427788");
   expect(screen.getByLabelText("Amount")).toHaveDisplayValue("40");
+});
+
+it.each([
+  ["the card while it is saved", [createCard()], { type: "card", cardToken: createCard().token }],
+  ["the wallet once the card is removed", [], { type: "wallet" }],
+])("repeats a card payment from %s", async (_description, cards, expectedSource) => {
+  const source = { type: "card", cardToken: createCard().token } as const;
+  fakeServer.respond("GET /providers", [ELECTRICITY]);
+  fakeServer.respond("GET /cards", cards);
+  fakeServer.respond("POST /providers/electricity/lookup", { holderName: null, amountDue: null });
+  fakeServer.respond("GET /payments/transaction-1", createTransaction({ source }));
+  await renderApp("/transactions/transaction-1");
+
+  await pressControl("Repeat");
+
+  await waitFor(() =>
+    expect(fakeServer.listRequests("POST /quotes").at(-1)?.body.source).toEqual(expectedSource),
+  );
+});
+
+it("polls while a row is pending", async () => {
+  enableTimeControl();
+  const pending = createTransaction({ status: "pending", createdAt: new Date().toISOString() });
+  fakeServer.respond("GET /history", createHistoryPage([pending]));
+  await renderApp("/history");
+  await screen.findByText("Processing");
+  fakeServer.respond("GET /history", createHistoryPage([createTransaction({ status: "failed" })]));
+
+  await advanceTime(10_000);
+
+  expect(await screen.findByText("Failed")).toBeOnTheScreen();
 });
 
 it("acceptance 8, chart filter: the list and the chart show only the chosen category", async () => {

@@ -8,6 +8,7 @@ import { getGetHistoryQueryKey, getHistory } from "@/api/generated/endpoints";
 import type { GetHistoryParams, HistoryPage } from "@/api/generated/endpoints.schemas";
 import { CURSOR_PAGINATION_OPTIONS } from "@/api/pagination";
 import { TRANSIENT_QUERY_OPTIONS } from "@/api/queryClient";
+import { getPollingInterval } from "@/features/payment/results";
 
 export type HistoryQuery = UseInfiniteQueryResult<InfiniteData<HistoryPage>>;
 
@@ -16,6 +17,7 @@ export function useHistory(filter: Omit<GetHistoryParams, "cursor">): HistoryQue
     queryKey: getGetHistoryQueryKey(filter),
     queryFn: ({ pageParam }) => getHistory({ ...filter, cursor: pageParam }),
     ...CURSOR_PAGINATION_OPTIONS,
+    refetchInterval: ({ state }) => getPollingInterval(state.data?.pages[0]?.items ?? []),
     ...(filter.search ? TRANSIENT_QUERY_OPTIONS : {}),
   });
 }

@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import CreditCard from "lucide-react-native/icons/credit-card";
 import Plus from "lucide-react-native/icons/plus";
 import Smartphone from "lucide-react-native/icons/smartphone";
@@ -26,8 +26,17 @@ import { newCardResult } from "./screenResults";
 
 type RowContent = Pick<ComponentProps<typeof ListRow>, "leading" | "title" | "subtitle">;
 
-export function useSource(): [Source, (source: Source) => void] {
-  return useState<Source>({ type: "wallet" });
+/** The user's choice; until then, the saved card that Repeat named, or `defaultSource`. */
+export function useSource(
+  defaultSource: Source = { type: "wallet" },
+): [Source, (source: Source) => void] {
+  const { sourceCardToken: cardToken } = useLocalSearchParams<{ sourceCardToken?: string }>();
+  const [chosenSource, setChosenSource] = useState<Source>();
+  const isCardUsable = useListCards().data?.some(
+    (card) => card.token === cardToken && !card.isExpired,
+  );
+  const initialSource: Source = isCardUsable ? { type: "card", cardToken } : defaultSource;
+  return [chosenSource ?? initialSource, setChosenSource];
 }
 
 function describeCard(card: Card): RowContent {

@@ -5,6 +5,8 @@ import { formatAmountInput, sumAmounts } from "@/utils/amounts";
 
 import { buildQrPaymentRoute } from "./qrRoutes";
 
+type FormRoute = Exclude<Href, string>;
+
 /** Why a transaction cannot be repeated. */
 export type RepeatRestriction = "fine" | "dynamicQr" | "incoming";
 
@@ -20,13 +22,16 @@ export function getRepeatRoute(transaction: Transaction): Href | null {
   if (getRepeatRestriction(transaction)) return null;
   const { source, destination } = transaction;
   const amount = sumAmounts([transaction.amount, `-${destination.surcharge ?? 0}`]);
-  if (source.type === "card" && destination.type === "wallet") {
-    return { pathname: "/add-money", params: { amount: formatAmountInput(amount) } };
-  }
-  return getFormRoute(destination, amount);
+  const route: FormRoute | null =
+    source.type === "card" && destination.type === "wallet"
+      ? { pathname: "/add-money", params: { amount: formatAmountInput(amount) } }
+      : getFormRoute(destination, amount);
+  if (route && source.cardToken)
+    route.params = { ...route.params, sourceCardToken: source.cardToken };
+  return route;
 }
 
-export function getFormRoute(destination: Destination, initialAmount: string): Href | null {
+export function getFormRoute(destination: Destination, initialAmount: string): FormRoute | null {
   const { msisdn, cardToken, cardName } = destination;
   const amount = formatAmountInput(initialAmount);
   switch (destination.type) {

@@ -9,6 +9,7 @@ import type { Transaction } from "@/api/generated/endpoints.schemas";
 import { CHART_COLORS, type Tone } from "@/constants/theme";
 import { getServerTime } from "@/utils/clock";
 
+const POLLING_INTERVAL_MS = 10_000;
 const POLLING_PERIOD_MS = 2 * 60_000;
 
 export const RESULT_STYLES = {
@@ -32,4 +33,9 @@ export function getResult(transaction: Transaction): Result {
   if (status === "pending" && getServerTime() >= getPollingDeadline(transaction))
     return "checkLater";
   return status === "success" && direction === "in" ? "received" : status;
+}
+
+/** The `refetchInterval` of a query that shows `transactions`. */
+export function getPollingInterval(transactions: Transaction[]): number | false {
+  return transactions.some((item) => getResult(item) === "pending") && POLLING_INTERVAL_MS;
 }

@@ -4,16 +4,13 @@ import { useGetTransaction } from "@/api/generated/endpoints";
 import type { Transaction } from "@/api/generated/endpoints.schemas";
 import { useCountdown } from "@/hooks/useCountdown";
 
-import { getPollingDeadline, getResult } from "./results";
-
-const POLLING_INTERVAL_MS = 10_000;
+import { getPollingDeadline, getPollingInterval } from "./results";
 
 /** A transaction that is polled while it is pending, until it turns into "check later". */
 export function useTransaction(id: string): UseQueryResult<Transaction> {
   const query = useGetTransaction(id, {
     query: {
-      refetchInterval: ({ state }) =>
-        state.data && getResult(state.data) === "pending" ? POLLING_INTERVAL_MS : false,
+      refetchInterval: ({ state }) => getPollingInterval(state.data ? [state.data] : []),
     },
   });
   // Renders again when the polling period ends.

@@ -17,6 +17,7 @@ import { restoreSession, useSession } from "@/context/session";
 import { AppCover } from "./AppCover";
 import { AppStack } from "./AppStack";
 import { useConnectivityMonitor } from "./useConnectivityMonitor";
+import { useFileErasure } from "./useFileErasure";
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -35,6 +36,7 @@ export function RootLayout(): ReactElement | null {
   const isLaunched = useIsLaunched();
   const isSignedIn = useSession((session) => session.accountId !== null);
   useConnectivityMonitor();
+  useFileErasure();
   useEffect(() => {
     if (isLaunched) SplashScreen.hide();
   }, [isLaunched]);

@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
+import { closeSession } from "@/context/session";
 import { storedOutbox } from "@/features/chat/outbox";
 import { storedSubmissions } from "@/features/payment/submissions";
 import { createHome, createQuote, getFutureTime, MSISDN, TOKENS } from "@/test/factories";
@@ -80,3 +81,13 @@ it.each(["/top-up", "/add-money", "/move", "/transfer", "/close-account", "/pin-
     expect(routes.flatMap(fakeServer.listRequests)).toEqual([]);
   },
 );
+
+it("erases the account's photos and PDFs when its session ends", async () => {
+  const { photos, documents } = await renderApp("/about");
+  await screen.findByRole("heading", { name: "About Navo" });
+
+  await act(closeSession);
+
+  expect(photos.erasePhotos).toHaveBeenCalledTimes(1);
+  expect(documents.eraseDocuments).toHaveBeenCalledTimes(1);
+});

@@ -1,7 +1,6 @@
+import { NATIONAL_DIGIT_COUNT } from "@/constants/market";
 import { formatCardInput, parseCardNumber } from "@/features/payment/cardNumbers";
 import { formatPhoneInput, parseMsisdn } from "@/utils/phoneNumbers";
-
-const NATIONAL_NUMBER_LENGTH = 9;
 
 export type RecipientInput = { msisdn: string } | { cardNumber: string };
 
@@ -17,8 +16,7 @@ export function formatRecipientInput(text: string): string {
   const digits = text.replace(/[\s-]/g, "");
   if (!/^\d+$/.test(digits) || parseMsisdn(text)) return formatPhoneInput(text);
   const canBecomeMsisdn =
-    digits.length < NATIONAL_NUMBER_LENGTH &&
-    parseMsisdn(digits.padEnd(NATIONAL_NUMBER_LENGTH, "5"));
+    digits.length < NATIONAL_DIGIT_COUNT && parseMsisdn(digits.padEnd(NATIONAL_DIGIT_COUNT, "5"));
   return canBecomeMsisdn ? formatPhoneInput(digits) : formatCardInput(digits);
 }
 

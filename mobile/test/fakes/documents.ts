@@ -1,3 +1,3 @@
 export function createFakeDocumentService() {
-  return { sharePdf: jest.fn() };
+  return { sharePdf: jest.fn(), eraseDocuments: jest.fn() };
 }
