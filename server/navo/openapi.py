@@ -5,6 +5,7 @@ from typing import Any
 
 import flask_smorest
 from flask import Flask
+from marshmallow import Schema
 
 from navo.converters import MsisdnConverter, SlugConverter
 from navo.pagination import CursorField
@@ -19,6 +20,11 @@ class Blueprint(flask_smorest.Blueprint):  # type: ignore[misc]  # flask-smorest
     def __init__(self, name: str, security: list[dict[str, list[str]]]) -> None:
         super().__init__(name, __name__)
         self.security = security
+
+    def arguments(self, schema: type[Schema], **options: Any) -> Callable[[View], View]:
+        """Pass an instance, because webargs would instantiate a class for each request."""
+        parse_arguments: Callable[[View], View] = super().arguments(schema(), **options)
+        return parse_arguments
 
     def route(self, rule: str, **options: Any) -> Callable[[View], View]:
         register_view = super().route(rule, **options)
