@@ -22,6 +22,8 @@ GATEWAY_TIMEOUT_SECONDS = 2
 
 def build_gunicorn_command(port, entry):
     options = "--worker-class gevent --timeout 120 --log-level warning --no-control-socket"
+    # A reused connection that closes at its idle timeout would be a fault that nobody injected.
+    options += " --keep-alive 600"
     return [sys.executable, "-m", "gunicorn", *options.split(), f"--bind=127.0.0.1:{port}", entry]
 
 
