@@ -3,6 +3,7 @@
 from celery.signals import beat_init, worker_init
 
 from navo.app import create_app
+from navo.garbage_collection import tune_garbage_collection
 from navo.jobs import celery
 from navo.metrics import register_state_collector, start_metrics_server
 from navo.providers.tasks import sync_providers
@@ -18,6 +19,7 @@ flask_app = create_app(settings)
 @worker_init.connect
 def prepare_worker(**_arguments: object) -> None:
     start_metrics_server(settings)
+    tune_garbage_collection()
 
 
 @beat_init.connect

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime, time
 from typing import Any
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import DateTime, bindparam, func, select
 
 from navo.accounts.models import Session
 from navo.calls.models import CallLog
@@ -26,7 +26,9 @@ POINTS_BALANCE = select(PointsBalance.balance).filter_by(subscriber_id=Line.subs
 POINTS_EARNED = select(func.sum(PointsEntry.delta)).where(
     PointsEntry.subscriber_id == Line.subscriber_id,
     PointsEntry.kind == EntryKind.EARNED,
-    PointsEntry.created_at >= bindparam("month_start"),
+    # As a subquery its value is hidden from PostgreSQL, which then plans the statement only once.
+    PointsEntry.created_at
+    >= select(bindparam("month_start", type_=DateTime(True))).scalar_subquery(),
 )
 UNREAD_NOTIFICATIONS = select(func.count()).where(
     build_inbox_condition(Session), Notification.read_at.is_(None)

@@ -12,22 +12,24 @@ from navo.errors import ApiError
 from navo.ledger.models import LedgerAccount, LedgerEntry, Wallet
 from navo.money import ZERO
 
+# A write through a model is copied and keyed again at each execution; one through a table is not.
+WALLETS = db.metadata.tables[Wallet.__tablename__]
+ENTRIES = db.metadata.tables[LedgerEntry.__tablename__]
 BALANCE_COLUMNS = {
-    LedgerAccount.WALLET: Wallet.balance,
-    LedgerAccount.CASHBACK: Wallet.cashback_balance,
+    LedgerAccount.WALLET: WALLETS.c.balance,
+    LedgerAccount.CASHBACK: WALLETS.c.cashback_balance,
 }
 
 # Building a statement takes longer than running it, so those of every payment are built once.
 CHANGE_BALANCE = {
-    ledger_account: update(Wallet)
-    .where(Wallet.id == bindparam("wallet_id"), balance + bindparam("amount") >= 0)
+    ledger_account: update(WALLETS)
+    .where(WALLETS.c.id == bindparam("wallet_id"), balance + bindparam("amount") >= 0)
     .values({balance: balance + bindparam("amount")})
-    .returning(Wallet.id)
-    .execution_options(dml_strategy="core_only")
+    .returning(WALLETS.c.id)
     for ledger_account, balance in BALANCE_COLUMNS.items()
 }
 # With RETURNING, SQLAlchemy sends all rows in one statement.
-INSERT_ENTRIES = insert(LedgerEntry).returning(LedgerEntry.id).execution_options(dml_strategy="raw")
+INSERT_ENTRIES = insert(ENTRIES).returning(ENTRIES.c.id)
 
 
 class InsufficientFundsError(ApiError):

@@ -24,7 +24,9 @@ class LineState:
 
     @property
     def packages(self) -> list[JsonObject]:
-        return [dict(package, msisdn=self.line.msisdn) for package in self.subscriber.packages]
+        return [
+            {**vars(package), "msisdn": self.line.msisdn} for package in self.subscriber.packages
+        ]
 
 
 def build_snapshot_values(subscriber: Subscriber) -> JsonObject:

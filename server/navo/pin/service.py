@@ -5,6 +5,7 @@ import uuid
 from functools import partial
 
 from flask_babel import gettext, ngettext
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 from werkzeug.security import check_password_hash, generate_password_hash
 
@@ -17,6 +18,8 @@ from navo.pin.models import WalletPin
 from navo.settings import get_settings
 from navo.threads import run_in_thread
 
+SELECT_PIN_OWNER = select(WalletPin.account_id).filter_by(account_id=bindparam("account_id"))
+
 
 def apply_pepper(pin: str) -> str:
     """A million PINs can be enumerated, so a hash must be useless without the secret key."""
@@ -28,7 +31,7 @@ def hash_pin(pin: str) -> str:
 
 
 def has_pin(account_id: uuid.UUID) -> bool:
-    return db.session.get(WalletPin, account_id) is not None
+    return db.session.scalar(SELECT_PIN_OWNER, {"account_id": account_id}) is not None
 
 
 def create_pin(account_id: uuid.UUID, pin: str) -> None:
