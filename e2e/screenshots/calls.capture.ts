@@ -1,5 +1,6 @@
 import { expect, getButton, getField, getText, openTab, signIn, test } from "../support/app";
 import {
+  connectCall,
   dialMadina,
   FAKE_MICROPHONE_OPTIONS,
   openCalls,
@@ -60,6 +61,39 @@ test("dialer states", async ({ page }) => {
   await setContacts(page, "granted", []);
   await page.reload();
   await captureWithText(page, "No contacts yet", "contacts-empty");
+});
+
+test("internet call obstacles", async ({ page, context }) => {
+  async function dialNonUser(): Promise<void> {
+    await page.goto("/calls");
+    for (const key of "887001122") await getButton(page, key).click();
+    await openTab(page, "Internet");
+  }
+
+  await setContacts(page, "denied");
+  await signIn(page);
+  await dialNonUser();
+  await getButton(page, "Call").click();
+  await captureWithText(page, "Internet calls need your contacts", "keypad-no-access");
+  await setContacts(page, "granted", [{ name: "Dad", numbers: ["887001122"] }]);
+  await dialNonUser();
+  await getButton(page, "Call").click();
+  await captureWithText(page, "Not on Navo", "keypad-not-app-user");
+  await dialNonUser();
+  await context.setOffline(true);
+  await getButton(page, "Call").click();
+  await captureWithText(page, "Internet calls will work again", "keypad-offline");
+});
+
+test("reconnecting call", async ({ page, browser }) => {
+  await connectCall(page, await signInPair(page, browser));
+  await page.evaluate(() => {
+    for (const connection of window.peerConnections) {
+      Object.defineProperty(connection, "connectionState", { value: "disconnected" });
+      connection.dispatchEvent(new Event("connectionstatechange"));
+    }
+  });
+  await captureWithText(page, "Reconnecting…", "call-reconnecting");
 });
 
 test("internet call", async ({ page, browser }) => {

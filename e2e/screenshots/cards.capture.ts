@@ -20,6 +20,7 @@ import {
   searchFines,
 } from "../support/cards";
 import { createMsisdn } from "../support/simulator";
+import { API_URL } from "../support/stack";
 
 test.use(CAMERA_OPTIONS);
 
@@ -73,6 +74,24 @@ test("transfer", async ({ page }) => {
   await page.goto("/pin");
   await page.getByLabel("Enter your PIN").fill("000001");
   await captureWithText(page, "Wrong PIN", "pin-wrong");
+  for (const attemptsLeft of [3, 2, 1]) {
+    await page.getByLabel("Enter your PIN").fill("000001");
+    await expect(getText(page, new RegExp(`Wrong PIN.*${attemptsLeft}`))).toBeVisible();
+  }
+  await page.getByLabel("Enter your PIN").fill("000001");
+  await captureWithText(page, /Too many/, "pin-locked");
+});
+
+test("expired rate", async ({ page }) => {
+  await signIn(page);
+  await fundWallet(page, "400");
+  await page.route(`${API_URL}/quotes`, async (route) => {
+    const response = await route.fetch();
+    const expiresAt = new Date(Date.now() + 2000).toISOString();
+    await route.fulfill({ response, json: { ...(await response.json()), expiresAt } });
+  });
+  await fillTransferForm(page, FOREIGN_CARD_NUMBER, "100");
+  await captureWithText(page, "This rate has expired", "transfer-rate-expired");
 });
 
 test("scanners and QR pay", async ({ page }) => {

@@ -101,6 +101,9 @@ test("chat", async ({ page, context }) => {
   await expect(getText(page, "I can see the payment")).toBeVisible();
   await getButton(page, "Add a photo").click();
   await captureWithText(page, "Choose from library", "chat-photo-source");
+  await page.evaluate(() => localStorage.setItem("dev:cameraPermission", "denied"));
+  await getButton(page, "Take a photo").click();
+  await captureWithText(page, "Camera access is off", "chat-camera-denied");
   await page.reload();
   await setRouteFault("/chat/upload", "server_error");
   await sendChatPhoto(page);

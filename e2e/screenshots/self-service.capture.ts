@@ -12,6 +12,7 @@ import {
   readMailOtp,
 } from "../support/selfService";
 import { createMsisdn, setGatewayFault } from "../support/simulator";
+import { API_URL } from "../support/stack";
 
 async function goBack(page: Page): Promise<void> {
   await getButton(page, "Back").click();
@@ -153,4 +154,15 @@ test("billing failures", async ({ page }) => {
     await expect(getText(page, "aren't updating right now").last()).toBeVisible({ timeout: 2000 });
   }).toPass();
   await captureScreen(page, "line-switcher-stale");
+});
+
+test("no rewards, and the most lines", async ({ page }) => {
+  await signIn(page);
+  await page.route(`${API_URL}/rewards`, (route) => route.fulfill({ json: { items: [] } }));
+  await page.goto("/points");
+  await captureWithText(page, "No rewards right now", "points-no-rewards");
+  await page.goto("/");
+  for (const label of ["Mum", "Dad", "Work", "Router"]) await addLine(page, createMsisdn(), label);
+  await page.goto("/lines");
+  await captureWithText(page, "You can have up to 5 lines", "lines-limit");
 });

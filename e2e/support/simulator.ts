@@ -20,7 +20,7 @@ export function createMsisdn(): string {
   return `+99293${randomInt(1_000_000, 9_999_999)}`;
 }
 
-export async function listSmsTexts(msisdn: string): Promise<string[]> {
+async function listSmsTexts(msisdn: string): Promise<string[]> {
   const response = await fetch(`${SIMULATOR_URL}/sms?msisdn=${encodeURIComponent(msisdn)}`);
   const messages: { text: string }[] = await response.json();
   return messages.map((message) => message.text);

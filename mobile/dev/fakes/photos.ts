@@ -16,7 +16,9 @@ const getPhotoUri = (id: string): string => localStorage.getItem(id) ?? "";
 
 /** Takes both camera and library photos from the file chooser, and keeps them in localStorage. */
 export const fakePhotoService: PhotoService = {
-  async pickPhoto() {
+  async pickPhoto(source) {
+    const isCameraDenied = localStorage.getItem("dev:cameraPermission") === "denied";
+    if (source === "camera" && isCameraDenied) return "denied";
     const asset = (await ImagePicker.launchImageLibraryAsync()).assets?.[0];
     if (!asset) return "cancelled";
     const { uri, width, height } = await shrinkPhoto(asset);

@@ -14,7 +14,7 @@ import { DividedList } from "@/components/Card";
 import { ListRow } from "@/components/ListRow";
 import { ErrorNotice } from "@/components/Notice";
 import { Text } from "@/components/Text";
-import { formatNumber, isMsisdn } from "@/features/contacts/numbers";
+import { formatPhoneNumber, isMsisdn } from "@/features/contacts/numbers";
 import { useAppUsers } from "@/features/contacts/useContacts";
 import { useIsOnline } from "@/hooks/useIsOnline";
 
@@ -81,7 +81,7 @@ export function ContactActions({ person, dialer, onClose }: ContactActionsProps)
         {person.numbers.map((value) => (
           <ListRow
             key={value}
-            title={formatNumber(value)}
+            title={formatPhoneNumber(value)}
             subtitle={checkAppUser(value) ? t("contacts.usesNavo") : undefined}
             isSelected={hasChoice ? value === number : undefined}
             onPress={hasChoice ? () => setNumber(value) : undefined}

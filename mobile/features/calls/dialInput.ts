@@ -1,7 +1,7 @@
 /** The keys typed on the keypad: their display, and the contacts that they match. */
 import { NATIONAL_DIGIT_COUNT } from "@/constants/market";
 import type { Contact } from "@/features/contacts/contacts";
-import { formatNumber, isMsisdn, normalizeNumber } from "@/features/contacts/numbers";
+import { formatPhoneNumber, isMsisdn, normalizeNumber } from "@/features/contacts/numbers";
 import { formatPhoneInput } from "@/utils/phoneNumbers";
 
 export const MAX_KEY_COUNT = 32;
@@ -24,7 +24,7 @@ export function formatKeys(keys: string): string {
     /^\d+$/.test(keys) &&
     keys.length > MAX_SHORT_CODE_LENGTH &&
     keys.length <= NATIONAL_DIGIT_COUNT;
-  return isNational ? formatPhoneInput(keys) : formatNumber(keys);
+  return isNational ? formatPhoneInput(keys) : formatPhoneNumber(keys);
 }
 
 /** The keys that dial a normalized number; a national one needs no calling code. */

@@ -5,7 +5,7 @@ import { Avatar } from "@/components/Avatar";
 import { Badge } from "@/components/Badge";
 import { ListRow } from "@/components/ListRow";
 
-import { formatNumber } from "./numbers";
+import { formatPhoneNumber } from "./numbers";
 
 interface ContactRowProps {
   name: string;
@@ -19,7 +19,7 @@ export function ContactRow({ name, numbers, isAppUser, onPress }: ContactRowProp
   const numbersText =
     numbers.length > 1
       ? t("contacts.numberCount", { count: numbers.length })
-      : formatNumber(numbers[0] ?? "");
+      : formatPhoneNumber(numbers[0] ?? "");
   const subtitle = numbersText === name ? undefined : numbersText;
   return (
     <ListRow

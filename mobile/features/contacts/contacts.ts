@@ -2,7 +2,7 @@
 import type { DeviceContact } from "@/services/contacts";
 import { normalizeSearchText } from "@/utils/search";
 
-import { formatNumber, normalizeNumber } from "./numbers";
+import { formatPhoneNumber, normalizeNumber } from "./numbers";
 
 export interface Contact {
   id: string;
@@ -45,7 +45,7 @@ function buildSortKey(name: string): string {
 
 function prepareContact({ id, ...saved }: DeviceContact): Contact & { sortKey: string } {
   const numbers = [...new Set(saved.numbers.map(normalizeNumber))].filter(Boolean);
-  const name = saved.name.normalize("NFC").trim() || formatNumber(numbers[0] ?? "");
+  const name = saved.name.normalize("NFC").trim() || formatPhoneNumber(numbers[0] ?? "");
   const lowerCaseName = name.toLowerCase();
   const initial = /^\p{L}/u.exec(name)?.[0].toUpperCase();
   return {

@@ -1,9 +1,9 @@
 import { AsYouType } from "libphonenumber-js/max";
 
-import { CALLING_CODE } from "@/constants/market";
+import { CALLING_CODE, NATIONAL_DIGIT_COUNT } from "@/constants/market";
 import { formatMsisdn, parsePhoneNumber } from "@/utils/phoneNumbers";
 
-const MSISDN_LENGTH = 13;
+const MSISDN_LENGTH = CALLING_CODE.length + NATIONAL_DIGIT_COUNT;
 
 /** The E.164 form of a valid number; otherwise the characters that a dialer accepts. */
 export function normalizeNumber(text: string): string {
@@ -16,7 +16,7 @@ export function isMsisdn(number: string): boolean {
   return number.startsWith(CALLING_CODE) && number.length === MSISDN_LENGTH;
 }
 
-export function formatNumber(number: string): string {
+export function formatPhoneNumber(number: string): string {
   if (/[*#]/.test(number) || !number.startsWith("+")) return number;
   return number.startsWith(CALLING_CODE)
     ? formatMsisdn(number).trim()

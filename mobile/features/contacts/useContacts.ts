@@ -9,7 +9,7 @@ import type { ContactsPermission } from "@/services/contacts";
 import { i18n } from "@/utils/i18n";
 
 import { type AddressBook, buildAddressBook } from "./contacts";
-import { formatNumber } from "./numbers";
+import { formatPhoneNumber } from "./numbers";
 import { FULL_SYNC_INTERVAL_MS, requireFullSync, storedAppUsers, syncContacts } from "./sync";
 
 export const PERMISSION_QUERY_KEY = ["contactsPermission"];
@@ -85,5 +85,5 @@ export function useAppUsers(): Set<string> {
 /** Returns a function that gives a number's contact name, or else the formatted number. */
 export function useNameLookup(): (number: string) => string {
   const addressBook = useAddressBook().data;
-  return (number) => addressBook?.contactsByNumber.get(number)?.name ?? formatNumber(number);
+  return (number) => addressBook?.contactsByNumber.get(number)?.name ?? formatPhoneNumber(number);
 }

@@ -147,6 +147,6 @@ it("shares the month's statement", async () => {
 
   await waitFor(() => expect(documents.sharePdf).toHaveBeenCalled());
   expect(documents.sharePdf.mock.calls[0][0].html).toMatch(
-    /191\.00[^]*Electricity[^]*Home internet/,
+    /\+992 90 123 4567[^]*191\.00[^]*Electricity[^]*Home internet/,
   );
 });

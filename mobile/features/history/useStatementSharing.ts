@@ -1,12 +1,14 @@
 import { useTranslation } from "react-i18next";
 
-import { getStatement } from "@/api/generated/endpoints";
+import { getGetHomeQueryOptions, getStatement } from "@/api/generated/endpoints";
+import { queryClient } from "@/api/queryClient";
 import { CURRENCY } from "@/constants/market";
 import { describeCounterparty } from "@/features/payment/descriptions";
 import { getResult } from "@/features/payment/results";
 import { usePdfSharing } from "@/hooks/usePdfSharing";
 import { formatMoney, formatNumber } from "@/utils/amounts";
 import { formatDateTime } from "@/utils/dates";
+import { formatMsisdn } from "@/utils/phoneNumbers";
 
 import { formatMonth } from "./months";
 import { sumTotals } from "./SpendingChart";
@@ -15,11 +17,15 @@ import { formatSignedAmount } from "./TransactionRow";
 export function useStatementSharing(month: string): ReturnType<typeof usePdfSharing> {
   const { t } = useTranslation();
   return usePdfSharing(async () => {
-    const { items, totals } = await getStatement({ month });
+    const [{ items, totals }, { line }] = await Promise.all([
+      getStatement({ month }),
+      queryClient.ensureQueryData(getGetHomeQueryOptions()),
+    ]);
     return {
       fileName: `navo-statement-${month}.pdf`,
       title: t("history.statement"),
       details: [
+        [t("common.phoneNumber"), formatMsisdn(line.msisdn)],
         [t("history.month"), formatMonth(month)],
         [t("history.spent"), formatMoney(sumTotals(totals))],
         ...totals.map(({ category, total }): [string, string] => [

@@ -17,7 +17,7 @@ export function formatCardInput(text: string): string {
 }
 
 export function formatCardName(card: Card): string {
-  return `${card.scheme} ${card.maskedPan}`;
+  return `${card.scheme} ${card.maskedPan.replace(" ", "\u00A0")}`;
 }
 
 export function formatExpiry({ expMonth, expYear }: Card): string {

@@ -1,11 +1,8 @@
 import type { UsageRecord, UsageTotals } from "@/api/generated/endpoints.schemas";
-import { CALLING_CODE } from "@/constants/market";
+import { formatPhoneNumber } from "@/features/contacts/numbers";
 import { formatNumber } from "@/utils/amounts";
 import { formatDuration } from "@/utils/dates";
 import { i18n } from "@/utils/i18n";
-import { formatMsisdn } from "@/utils/phoneNumbers";
-
-const MSISDN_LENGTH = 13;
 
 function formatMegabytes(kilobytes: number): string {
   const megabytes = kilobytes / 1024;
@@ -14,9 +11,7 @@ function formatMegabytes(kilobytes: number): string {
 }
 
 export function describeParty({ type, destination }: UsageRecord): string {
-  if (type === "data") return i18n.t("usage.mobileData");
-  const isMsisdn = destination.startsWith(CALLING_CODE) && destination.length === MSISDN_LENGTH;
-  return isMsisdn ? formatMsisdn(destination) : destination;
+  return type === "data" ? i18n.t("usage.mobileData") : formatPhoneNumber(destination);
 }
 
 export function describeKind({ type, direction, volume }: UsageRecord): string {
