@@ -30,7 +30,8 @@ export function isCellularOnly(number: string): boolean {
 export async function openSystemDialer(number: string): Promise<boolean> {
   if (Platform.OS === "ios" && isServiceCode(number)) return false;
   const [result] = await Promise.allSettled([openURL(`tel:${number.replaceAll("#", "%23")}`)]);
-  if (result.status === "rejected") return false;
+  // iOS asks before it dials, and rejects when the user cancels.
+  if (result.status === "rejected") return Platform.OS === "ios";
   // A service code can contain a PIN or a voucher, so it is not logged.
   if (/^\+?\d{1,32}$/.test(number)) {
     const call = { id: randomUUID(), number, startedAt: new Date(getServerTime()).toISOString() };

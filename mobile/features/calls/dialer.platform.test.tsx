@@ -7,6 +7,8 @@ import { createHome } from "@/test/factories";
 import { fakeServer } from "@/test/fakeServer";
 import { pressControl, renderApp, setNetworkConnected } from "@/test/renderApp";
 
+import { openSystemDialer } from "./cellular";
+
 jest.mock("expo-clipboard");
 jest.mock("expo-linking", () => ({ ...jest.requireActual("expo-linking"), openURL: jest.fn() }));
 
@@ -45,6 +47,12 @@ it("hands 112 to the system dialer with Internet selected and offline", async ()
   await pressControl("Call");
 
   expect(openURL).toHaveBeenCalledWith("tel:112");
+});
+
+it("treats a rejected hand-off as a cancellation on iOS, and as a failure on Android", async () => {
+  jest.mocked(openURL).mockRejectedValueOnce(new Error("Unable to open URL"));
+
+  expect(await openSystemDialer("+992901234567")).toBe(Platform.OS === "ios");
 });
 
 it("dials a service code on Android, and offers Copy on iOS", async () => {
