@@ -10,7 +10,6 @@ from sqlalchemy import bindparam, insert, update
 from navo.database import db
 from navo.errors import ApiError
 from navo.ledger.models import LedgerAccount, LedgerEntry, Wallet
-from navo.money import ZERO
 
 # A write through a model is copied and keyed again at each execution; one through a table is not.
 WALLETS = db.metadata.tables[Wallet.__tablename__]
@@ -50,16 +49,6 @@ def create_wallet(account_id: uuid.UUID) -> None:
 
 def get_wallet(account_id: uuid.UUID) -> Wallet:
     return db.session.get_one(Wallet, account_id, populate_existing=True)
-
-
-def sum_wallet_change(wallet_id: uuid.UUID, postings: list[Posting]) -> Decimal:
-    """Return the amount by which `postings` change the wallet's balance, cashback aside."""
-    amounts = (
-        posting.amount
-        for posting in postings
-        if posting.ledger_account == LedgerAccount.WALLET and posting.wallet_id == wallet_id
-    )
-    return sum(amounts, ZERO)
 
 
 def post_entries(transaction_id: uuid.UUID, postings: list[Posting]) -> None:

@@ -15,11 +15,12 @@ import time
 from dataclasses import dataclass
 
 from sqlalchemy import bindparam, select, update
+from sqlalchemy.orm.attributes import set_committed_value
 
 from navo.database import db, release_connection
 from navo.gateways.client import GatewayRefusedError, GatewayUnavailableError
 from navo.ledger.models import Wallet
-from navo.ledger.service import Posting, post_entries, sum_wallet_change
+from navo.ledger.service import Posting, post_entries
 from navo.payments import postings
 from navo.payments.contracts import GatewayCall
 from navo.payments.destinations import DESTINATION_TYPES
@@ -29,19 +30,26 @@ from navo.payments.sources import SOURCE_TYPES
 
 MAX_WAIT_SECONDS = 5
 
-WALLET_BALANCE = select(Wallet.balance).filter_by(id=Transaction.account_id).scalar_subquery()
+UPDATE_TRANSACTION = update(Transaction).where(Transaction.id == bindparam("transaction_id"))
 ADVANCE_STEP = (
-    update(Transaction)
-    .filter_by(id=bindparam("transaction_id"), step=bindparam("expected_step"))
+    UPDATE_TRANSACTION.where(Transaction.step == bindparam("expected_step"))
     .values(
         status=bindparam("new_status"),
         step=bindparam("new_step"),
         failure_code=bindparam("new_failure_code"),
         next_attempt_at=bindparam("new_next_attempt_at"),
-        wallet_balance_after=WALLET_BALANCE + bindparam("wallet_change"),
     )
     .returning(Transaction)
     .execution_options(dml_strategy="orm", populate_existing=True, synchronize_session=False)
+)
+RECORD_WALLET_BALANCE = (
+    UPDATE_TRANSACTION.values(
+        wallet_balance_after=select(Wallet.balance)
+        .where(Wallet.id == Transaction.account_id)
+        .scalar_subquery()
+    )
+    .returning(Transaction.wallet_balance_after)
+    .execution_options(dml_strategy="core_only")
 )
 
 
@@ -110,7 +118,6 @@ def complete_step(
 ) -> bool:
     """Commit the outcome of the current step. Return False if another process did it first."""
     transition = select_transition(transaction, refusal_reason)
-    wallet_change = sum_wallet_change(transaction.account_id, transition.postings)
     changed_transaction = db.session.scalar(
         ADVANCE_STEP,
         {
@@ -120,8 +127,6 @@ def complete_step(
             "new_step": transition.next_step,
             "new_failure_code": transition.failure_code,
             "new_next_attempt_at": transaction.next_attempt_at if transition.next_step else None,
-            # NULL leaves `wallet_balance_after` empty until the transaction settles.
-            "wallet_change": None if transition.next_step else wallet_change,
         },
     )
     if changed_transaction is None:
@@ -141,6 +146,8 @@ def complete_step(
 
 def record_settlement(transaction: Transaction, *, should_notify: bool) -> list[Transaction]:
     """Return `transaction`, and the receiving account's transaction if there is one."""
+    balance = db.session.scalar(RECORD_WALLET_BALANCE, {"transaction_id": transaction.id})
+    set_committed_value(transaction, "wallet_balance_after", balance)
     if should_notify:
         add_result_notification(transaction)
     record_success = DESTINATION_TYPES[transaction.destination["type"]].record_success
