@@ -16,11 +16,11 @@ from navo.database import db
 from navo.errors import UnauthorizedError
 from navo.openapi import Blueprint
 
-VERIFIED_TOKEN_COUNT = 10_000
+MAX_CACHED_TOKEN_COUNT = 10_000
 SELECT_SESSION = select(Session).filter_by(id=bindparam("session_id"))
 
 
-@lru_cache(maxsize=VERIFIED_TOKEN_COUNT)
+@lru_cache(maxsize=MAX_CACHED_TOKEN_COUNT)
 def verify_access_token(access_token: str) -> tuple[uuid.UUID, float]:
     """Return the session id and the expiry timestamp, which the caller must check again."""
     try:

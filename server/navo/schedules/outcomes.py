@@ -14,7 +14,7 @@ from navo.payments.models import Quote, Transaction
 from navo.schedules.dates import get_run_time, skip_to_date_after
 from navo.schedules.models import RunProblem, Schedule, ScheduleRun, ScheduleStatus
 
-SHORT_FUNDS_RETRY_DELAY = timedelta(hours=24)
+UNPAID_RUN_RETRY_DELAY = timedelta(hours=24)
 
 INSERT_RUN = insert(ScheduleRun)
 UPSERT_RUN = INSERT_RUN.on_conflict_do_update(
@@ -125,7 +125,7 @@ def retry_once(
         fail_schedule(schedule, render_failure_body)
         return
     schedule.first_shortfall_on = get_operator_date()
-    schedule.due_at = get_current_time() + SHORT_FUNDS_RETRY_DELAY
+    schedule.due_at = get_current_time() + UNPAID_RUN_RETRY_DELAY
     notify_user(schedule, "schedule_retry", render_retry_body)
 
 
