@@ -14,9 +14,8 @@ import { describeLine, getLineName } from "@/features/lines/lineNames";
 import { LineSwitcherSheet } from "@/features/lines/LineSwitcherSheet";
 import { useColors } from "@/hooks/useColors";
 import { useSheet } from "@/hooks/useSheet";
+import { preventLineBreaks } from "@/utils/lineBreaks";
 import { formatMsisdn } from "@/utils/phoneNumbers";
-
-const NO_BREAK_SPACE = "\u00A0";
 
 /** Opens the switcher also without `line`, so that a line that fails to load can be left. */
 export function LineSelector({ line }: { line: Line | undefined }): ReactElement {
@@ -53,7 +52,7 @@ export function LineSelector({ line }: { line: Line | undefined }): ReactElement
                 numberOfLines={2}
                 maxFontSizeMultiplier={1.4}
               >
-                {formatMsisdn(line.msisdn)} · {line.tariffName.replaceAll(" ", NO_BREAK_SPACE)}
+                {formatMsisdn(line.msisdn)} · {preventLineBreaks(line.tariffName)}
               </Text>
             </Column>
           </>

@@ -1,5 +1,6 @@
 import type { Card } from "@/api/generated/endpoints.schemas";
 import { i18n } from "@/utils/i18n";
+import { preventLineBreaks } from "@/utils/lineBreaks";
 
 /** Returns the digits of a number that passes the Luhn check, or null. */
 export function parseCardNumber(text: string): string | null {
@@ -17,7 +18,7 @@ export function formatCardInput(text: string): string {
 }
 
 export function formatCardName(card: Card): string {
-  return `${card.scheme} ${card.maskedPan.replace(" ", "\u00A0")}`;
+  return `${card.scheme} ${preventLineBreaks(card.maskedPan)}`;
 }
 
 export function formatExpiry({ expMonth, expYear }: Card): string {

@@ -11,6 +11,7 @@ import { Text } from "@/components/Text";
 import { PACKAGE_STYLES } from "@/features/lines/packageStyles";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { formatNumber } from "@/utils/amounts";
+import { preventLineBreaks } from "@/utils/lineBreaks";
 
 import { formatPoints } from "./formatPoints";
 
@@ -24,7 +25,7 @@ export function RewardCard({ reward, balance, onExchange }: RewardCardProps): Re
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const shortfall = reward.costPoints - balance;
-  const validity = t("points.days", { count: reward.validityDays }).replace(" ", "\u00A0");
+  const validity = preventLineBreaks(t("points.days", { count: reward.validityDays }));
 
   function getButtonLabel(): string {
     if (!reward.available) return t("points.unavailable");
